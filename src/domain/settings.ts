@@ -1,0 +1,25 @@
+export const HEMISPHERES = ['northern', 'southern'] as const;
+export type Hemisphere = (typeof HEMISPHERES)[number];
+
+export interface Settings {
+  lockEnabled: boolean;
+  lockTimeoutSec: number;
+  discreetText: boolean;
+  premium: boolean;
+  diagnostics: boolean;
+  hemisphere: Hemisphere;
+  /** Android reports "denied" before the first request, so the app records that request itself. */
+  hasRequestedNotifications: boolean;
+  lastBackupAt: string | null;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  lockEnabled: false,
+  lockTimeoutSec: 0,
+  discreetText: true,
+  premium: false,
+  diagnostics: true,
+  hemisphere: 'northern',
+  hasRequestedNotifications: false,
+  lastBackupAt: null,
+};
