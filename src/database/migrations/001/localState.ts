@@ -1,0 +1,15 @@
+export const LOCAL_STATE_SCHEMA = [
+  // target, audio_file_names and form_values are JSON.
+  `CREATE TABLE drafts (
+    key TEXT PRIMARY KEY,
+    entry_id TEXT REFERENCES entries (id) ON DELETE CASCADE,
+    review_id TEXT REFERENCES reviews (id) ON DELETE CASCADE,
+    updated_at TEXT NOT NULL,
+    target TEXT NOT NULL,
+    audio_file_names TEXT NOT NULL,
+    form_values TEXT NOT NULL
+  ) STRICT`,
+
+  // value is JSON. A missing key has its default value.
+  'CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT',
+];

@@ -1,0 +1,3 @@
+export interface Haptics {
+  trigger(effect: 'light' | 'medium' | 'success'): void;
+}

@@ -1,0 +1,5 @@
+import type { Biometrics } from '../Biometrics';
+
+export function createBiometrics(): Biometrics {
+  return {};
+}

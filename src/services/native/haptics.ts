@@ -1,0 +1,12 @@
+import { trigger } from 'react-native-haptic-feedback';
+import type { Haptics } from '../Haptics';
+
+const FEEDBACK_TYPES = {
+  light: 'impactLight',
+  medium: 'impactMedium',
+  success: 'notificationSuccess',
+} as const;
+
+export const haptics: Haptics = {
+  trigger: effect => trigger(FEEDBACK_TYPES[effect]),
+};

@@ -1,0 +1,5 @@
+import type { ShareSheet } from '../ShareSheet';
+
+export function createShareSheet(): ShareSheet {
+  return {};
+}
