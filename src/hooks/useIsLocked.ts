@@ -1,0 +1,5 @@
+import { useAppStore } from './useAppRuntime';
+
+export function useIsLocked(): boolean {
+  return useAppStore('lock', state => state.isLocked);
+}

@@ -1,0 +1,103 @@
+import { useState, type ReactElement } from 'react';
+import {
+  ActionSheet,
+  ConfirmDialog,
+  IconButton,
+  type SheetAction,
+} from '../../components';
+import type { EntryRecord } from '../../database/entryRecord';
+import { isOpenFollowUp } from '../../domain/followUp/followUp';
+import { useRunOperation } from '../../hooks/useRunOperation';
+import { t } from '../../i18n';
+import { deleteEntry } from '../../operations/deleteEntry';
+import { setEntryArchived } from '../../operations/setEntryArchived';
+import { useStackNavigation } from '../shared/useStackNavigation';
+import { useShareEntry } from './share/useShareEntry';
+
+export function EntryMenu({ record }: { record: EntryRecord }): ReactElement {
+  const navigation = useStackNavigation();
+  const runOperation = useRunOperation();
+  const shareEntry = useShareEntry();
+  const [overlay, setOverlay] = useState<'menu' | 'deleteConfirmation' | null>(
+    null,
+  );
+  const { id: entryId, type, archived } = record.entry;
+
+  function toggleArchived(): void {
+    const archivedMessage = t(
+      record.followUps.some(isOpenFollowUp)
+        ? 'entry.archivedWithRemindersMessage'
+        : 'entry.archivedMessage',
+    );
+    runOperation(
+      context => setEntryArchived(context, entryId, !archived),
+      archived ? t('entry.unarchivedMessage') : archivedMessage,
+    );
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    if (
+      await runOperation(
+        context => deleteEntry(context, entryId),
+        t('entry.deletedMessage'),
+      )
+    ) {
+      navigation.goBack();
+    }
+  }
+
+  const castAgainAction: SheetAction = {
+    label: t('entry.actions.castAgain'),
+    icon: 'candle',
+    onPress: () =>
+      navigation.navigate('Editor', { type, sourceEntryId: entryId }),
+  };
+  const actions: SheetAction[] = [
+    {
+      label: t('entry.actions.edit'),
+      icon: 'pencil-outline',
+      onPress: () => navigation.navigate('Editor', { type, entryId }),
+    },
+    ...(type === 'spell' ? [castAgainAction] : []),
+    {
+      label: t('entry.actions.share'),
+      icon: 'export-variant',
+      onPress: () => shareEntry(record),
+    },
+    {
+      label: t(archived ? 'entry.actions.unarchive' : 'entry.actions.archive'),
+      icon: archived ? 'archive-arrow-up-outline' : 'archive-outline',
+      onPress: toggleArchived,
+    },
+    {
+      label: t('entry.actions.delete'),
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: () => setOverlay('deleteConfirmation'),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="dots-horizontal"
+        label={t('entry.actions.open')}
+        onPress={() => setOverlay('menu')}
+      />
+      <ActionSheet
+        isVisible={overlay === 'menu'}
+        title={t(`entry.type.${type}`)}
+        actions={actions}
+        onClose={() => setOverlay(null)}
+      />
+      <ConfirmDialog
+        isVisible={overlay === 'deleteConfirmation'}
+        title={t('entry.deleteDialog.title')}
+        message={t('entry.deleteDialog.message')}
+        confirmLabel={t('common.delete')}
+        onConfirm={confirmDeletion}
+        onClose={() => setOverlay(null)}
+      />
+    </>
+  );
+}

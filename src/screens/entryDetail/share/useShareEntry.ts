@@ -1,0 +1,5 @@
+import type { EntryRecord } from '../../../database/entryRecord';
+
+export function useShareEntry(): (record: EntryRecord) => void {
+  return () => {};
+}

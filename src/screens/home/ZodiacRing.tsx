@@ -1,0 +1,124 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import {
+  createRadialLinePath,
+  createSectorPath,
+  getPolarPoint,
+  Icon,
+  MoonDisc,
+} from '../../components';
+import { ZODIAC_SIGNS } from '../../data/zodiac';
+import {
+  SIGN_DEGREES,
+  type MoonPosition,
+} from '../../domain/moon/moonPosition';
+import { colors } from '../../theme';
+
+const SIZE = 232;
+const CENTER = SIZE / 2;
+const OUTER_RADIUS = 115;
+const INNER_RADIUS = 87;
+const MARKER_RADIUS = 78;
+const MOON_SIZE = 144;
+const GLYPH_SIZE = 16;
+
+/** Aries starts at nine o'clock and longitude increases anticlockwise. */
+function getRingAngle(longitude: number): number {
+  return 270 - longitude;
+}
+
+const TICKS_PATH = Array.from({ length: 72 }, (_, index) => {
+  const longitude = index * 5;
+  return createRadialLinePath(
+    INNER_RADIUS - 3,
+    longitude % SIGN_DEGREES === 0 ? OUTER_RADIUS : INNER_RADIUS,
+    getRingAngle(longitude),
+  );
+}).join('');
+
+export function ZodiacRing({ moon }: { moon: MoonPosition }): ReactElement {
+  const signStart = ZODIAC_SIGNS.indexOf(moon.sign) * SIGN_DEGREES;
+  const marker = getPolarPoint(
+    MARKER_RADIUS,
+    getRingAngle(moon.eclipticLongitude),
+  );
+  return (
+    <View aria-hidden style={styles.ring}>
+      <MoonDisc elongation={moon.elongation} size={MOON_SIZE} />
+      <View style={StyleSheet.absoluteFill}>
+        <Svg
+          width={SIZE}
+          height={SIZE}
+          viewBox={`${-CENTER} ${-CENTER} ${SIZE} ${SIZE}`}
+        >
+          <Circle
+            r={OUTER_RADIUS}
+            fill="none"
+            stroke={colors.accent}
+            strokeOpacity={0.6}
+          />
+          <Circle
+            r={INNER_RADIUS}
+            fill="none"
+            stroke={colors.accent}
+            strokeOpacity={0.45}
+          />
+          <Path
+            d={TICKS_PATH}
+            stroke={colors.accent}
+            strokeOpacity={0.4}
+            strokeWidth={0.8}
+          />
+          <Path
+            d={createSectorPath(
+              INNER_RADIUS,
+              OUTER_RADIUS,
+              getRingAngle(signStart + SIGN_DEGREES),
+              getRingAngle(signStart),
+            )}
+            fill={colors.accent}
+          />
+          <Circle cx={marker.x} cy={marker.y} r={2.8} fill={colors.accent} />
+        </Svg>
+      </View>
+      {ZODIAC_SIGNS.map((sign, index) => {
+        const { x, y } = getPolarPoint(
+          (INNER_RADIUS + OUTER_RADIUS) / 2,
+          getRingAngle((index + 0.5) * SIGN_DEGREES),
+        );
+        return (
+          <View
+            key={sign}
+            style={[
+              styles.glyph,
+              { left: CENTER + x - GLYPH_SIZE, top: CENTER + y - GLYPH_SIZE },
+            ]}
+          >
+            <Icon
+              name={`zodiac-${sign}`}
+              size={GLYPH_SIZE}
+              color={sign === moon.sign ? 'onAccent' : 'accentBorder'}
+            />
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    width: SIZE,
+    height: SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  glyph: {
+    position: 'absolute',
+    width: 2 * GLYPH_SIZE,
+    height: 2 * GLYPH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
