@@ -1,0 +1,15 @@
+import { setTimeZone } from './timeZone';
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
+// react-native-modal uses InteractionManager. docs/building.md lists it as an upgrade blocker.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+    printWarning(message, ...details);
+  }
+};
+
+afterEach(() => setTimeZone('UTC'));
