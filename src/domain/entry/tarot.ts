@@ -1,10 +1,11 @@
 import { array, boolean, number, object, string } from 'yup';
-import { SPREAD_IDS, type SpreadId } from '../../data/spreads';
-import { createTextSchema, LIMITS } from '../validation';
+import { SPREAD_IDS, SPREADS, type SpreadId } from '../../data/spreads';
+import { TAROT_CARDS } from '../../data/tarotCards';
+import { createTextSchema, LIMITS, type IssueMessage } from '../validation';
 import type { DetailsDefinition } from './DetailsDefinition';
 
 export interface DrawnCard {
-  /** 0–77. */
+  /** Index into TAROT_CARDS. */
   cardId: number;
   /** Index into the positions of the spread. */
   position: number;
@@ -18,22 +19,71 @@ export interface TarotDetails {
   cards: DrawnCard[];
 }
 
-const cardSchema = object({
-  cardId: number().integer().min(0).max(77).defined(),
-  position: number().integer().min(0).defined(),
-  reversed: boolean().defined(),
-});
+export function findCardAt(
+  cards: DrawnCard[],
+  position: number,
+): DrawnCard | undefined {
+  return cards.find(card => card.position === position);
+}
+
+export function sortByPosition(cards: DrawnCard[]): DrawnCard[] {
+  return [...cards].sort((first, second) => first.position - second.position);
+}
+
+export function listEmptyPositions(
+  spreadId: SpreadId,
+  cards: DrawnCard[],
+): number[] {
+  return [...SPREADS[spreadId].positions.keys()].filter(
+    position => !findCardAt(cards, position),
+  );
+}
+
+/** Whether `cards` holds exactly one distinct card for each position of the spread. */
+export function isSpreadComplete(
+  spreadId: SpreadId,
+  cards: DrawnCard[],
+): boolean {
+  return (
+    cards.length === SPREADS[spreadId].positions.length &&
+    new Set(cards.map(card => card.cardId)).size === cards.length &&
+    listEmptyPositions(spreadId, cards).length === 0
+  );
+}
+
+const CARDS_REQUIRED: IssueMessage = { code: 'cardsRequired' };
+
+const spreadIdSchema = string().oneOf(SPREAD_IDS).defined();
+const cardListSchema = array(
+  object({
+    cardId: number().integer().min(0).lessThan(TAROT_CARDS.length).defined(),
+    position: number().integer().min(0).defined(),
+    reversed: boolean().defined(),
+  }).defined(),
+).defined();
 
 export const tarotDefinition: DetailsDefinition<TarotDetails> = {
   emptyDetails: { spreadId: 'threeCard', question: '', cards: [] },
   schema: object({
-    spreadId: string().oneOf(SPREAD_IDS).defined(),
+    spreadId: spreadIdSchema,
     question: createTextSchema(LIMITS.paragraphLength),
-    cards: array(cardSchema).defined(),
+    cards: cardListSchema.test(
+      'complete',
+      () => CARDS_REQUIRED,
+      // Yup runs this test even when `spreadId` or an item of `cards` is malformed.
+      (cards, { parent: { spreadId } }) =>
+        spreadIdSchema.isValidSync(spreadId, { strict: true }) &&
+        cardListSchema.isValidSync(cards, { strict: true }) &&
+        isSpreadComplete(spreadId, cards),
+    ),
   }),
   normalizeDetails: details => ({
     ...details,
     question: details.question.trim(),
+    cards: sortByPosition(details.cards),
   }),
-  listSearchFields: details => [details.question],
+  listSearchFields: details => [
+    details.question,
+    ...details.cards.map(card => TAROT_CARDS[card.cardId].name),
+  ],
 };
