@@ -36,3 +36,12 @@ export const TAROT_CARDS: readonly TarotCard[] = [
   ...createCards(SWORDS, 'swords'),
   ...createCards(PENTACLES, 'pentacles'),
 ].map((card, id) => ({ ...card, id }));
+
+/** The words that other decks print in place of a word of a card's name, in lower case. */
+export const CARD_NAME_SYNONYMS: Record<string, string[] | undefined> = {
+  wands: ['rods', 'staves', 'batons'],
+  cups: ['chalices'],
+  pentacles: ['coins', 'disks', 'discs'],
+  page: ['knave'],
+  judgement: ['judgment'],
+};

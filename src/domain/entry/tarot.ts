@@ -30,6 +30,18 @@ export function sortByPosition(cards: DrawnCard[]): DrawnCard[] {
   return [...cards].sort((first, second) => first.position - second.position);
 }
 
+export function removeCardAt(
+  cards: DrawnCard[],
+  position: number,
+): DrawnCard[] {
+  return cards.filter(card => card.position !== position);
+}
+
+/** Returns `cards` with `card` in place of any card at the same position. */
+export function placeCard(cards: DrawnCard[], card: DrawnCard): DrawnCard[] {
+  return sortByPosition([...removeCardAt(cards, card.position), card]);
+}
+
 export function listEmptyPositions(
   spreadId: SpreadId,
   cards: DrawnCard[],
