@@ -1,0 +1,21 @@
+import { checkAutolinking } from './phoneBuild/autolinking';
+import { checkCodegen } from './phoneBuild/codegen';
+import { assertNoDevelopmentModules } from './phoneBuild/developmentModules';
+import { PLATFORMS } from './phoneBuild/platforms';
+import { buildReleaseBundle } from './phoneBuild/releaseBundle';
+
+// Runs every step of a phone build that needs no mobile SDK. A failed step throws.
+for (const platform of PLATFORMS) {
+  const linkedPackageCount = checkAutolinking(platform);
+  console.log(`${platform}: autolinked ${linkedPackageCount} packages`);
+
+  const libraryCount = checkCodegen(platform);
+  console.log(`${platform}: generated code for ${libraryCount} libraries`);
+
+  const { modulePaths, bytecodeSizeBytes } = buildReleaseBundle(platform);
+  assertNoDevelopmentModules(modulePaths);
+  const megabytes = (bytecodeSizeBytes / 1e6).toFixed(2);
+  console.log(
+    `${platform}: compiled ${modulePaths.length} modules to ${megabytes} MB of Hermes bytecode`,
+  );
+}
