@@ -1,5 +1,6 @@
+import { EMPTY_FILTERS } from '../domain/browseCriteria';
 import type { Entry, EntryType } from '../domain/entry/entry';
-import { buildMatchQuery } from '../domain/searchText';
+import { buildCriteriaSql } from './criteriaSql';
 import type { SqlExecutor } from './Database';
 import { selectEntries } from './entryRepository';
 
@@ -44,24 +45,17 @@ export function listLinkCandidates(
   executor: SqlExecutor,
   { searchText, type, excludedIds, limit }: LinkCandidateQuery,
 ): Promise<Entry[]> {
-  const conditions = `archived = 0 AND type = coalesce(?, type)
-    AND id NOT IN (SELECT value FROM json_each(?))`;
-  const parameters = [type, JSON.stringify(excludedIds), limit];
-  const matchQuery = buildMatchQuery(searchText);
-  if (matchQuery === null) {
-    return selectEntries(
-      executor,
-      `WHERE ${conditions} ORDER BY sort_key DESC LIMIT ?`,
-      parameters,
-    );
-  }
+  const { clauses, parameters, keyColumn } = buildCriteriaSql({
+    searchText,
+    filters: { ...EMPTY_FILTERS, types: type ? [type] : [] },
+  });
   return selectEntries(
     executor,
     `WHERE sort_key IN (
-       SELECT sort_key FROM entry_search CROSS JOIN entries ON sort_key = entry_search.rowid
-       WHERE entry_search MATCH ? AND ${conditions}
-       ORDER BY entry_search.rowid DESC LIMIT ?
+       SELECT sort_key ${clauses}
+         AND archived = 0 AND id NOT IN (SELECT value FROM json_each(?))
+       ORDER BY ${keyColumn} DESC LIMIT ?
      ) ORDER BY sort_key DESC`,
-    [matchQuery, ...parameters],
+    [...parameters, JSON.stringify(excludedIds), limit],
   );
 }

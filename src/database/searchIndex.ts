@@ -1,5 +1,5 @@
 import { listSearchFields } from '../domain/entry/definitions';
-import { normalizeSearchText } from '../domain/searchText';
+import { buildIndexText } from '../domain/searchText';
 import { listAudioNotes } from './audioNoteRepository';
 import type { SqlExecutor } from './Database';
 import { findEntry } from './entryRepository';
@@ -21,6 +21,6 @@ export async function updateSearchText(
   await executor.execute(
     `INSERT OR REPLACE INTO entry_search (rowid, search_text)
      SELECT sort_key, ? FROM entries WHERE id = ?`,
-    [normalizeSearchText(fields.join(' ')), entryId],
+    [buildIndexText(fields), entryId],
   );
 }

@@ -1,4 +1,4 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 import { getWallClockTime, type Occurrence } from '../domain/localTime';
 import type { SqlExecutor } from './Database';
 
@@ -10,6 +10,15 @@ export function getFirstSortKey(wallClockTime: Date): number {
   return (
     Math.floor(wallClockTime.getTime() / millisecondsInMinute) * KEYS_PER_MINUTE
   );
+}
+
+/** Returns the lowest and highest sort key of `localDate`, which is YYYY-MM-DD. */
+export function getSortKeyRange(localDate: string): {
+  firstKey: number;
+  lastKey: number;
+} {
+  const firstKey = getFirstSortKey(new Date(`${localDate}T00:00:00Z`));
+  return { firstKey, lastKey: firstKey + minutesInDay * KEYS_PER_MINUTE - 1 };
 }
 
 /** Returns the entry's current key when its minute is unchanged, and otherwise the next free key of that minute. */

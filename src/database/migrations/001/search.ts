@@ -1,7 +1,14 @@
+const INCREMENT_ENTRY_COUNT = `
+  INSERT INTO entry_counts VALUES (new.archived, 1)
+  ON CONFLICT (archived) DO UPDATE SET entry_count = entry_count + 1;`;
+const DECREMENT_ENTRY_COUNT = `
+  UPDATE entry_counts SET entry_count = entry_count - 1 WHERE archived = old.archived;
+  DELETE FROM entry_counts WHERE entry_count = 0;`;
+
 /** Tables that are derived from entries. */
 export const SEARCH_SCHEMA = [
   // The rowid is entries.sort_key, so matches are read newest first without a sort.
-  // normalizeSearchText separates tokens by spaces, which is all that the ascii tokenizer needs.
+  // buildIndexText separates tokens by spaces, which is all that the ascii tokenizer needs.
   `CREATE VIRTUAL TABLE entry_search USING fts5 (
     search_text, tokenize = 'ascii', prefix = '1 2 3', columnsize = 0
   )`,
@@ -40,4 +47,17 @@ export const SEARCH_SCHEMA = [
     DELETE FROM term_counts
     WHERE kind = old.kind AND key = old.key AND entry_count = 0;
   END`,
+
+  // count(*) visits every row, so the number of active and of archived entries is stored.
+  `CREATE TABLE entry_counts (
+    archived INTEGER PRIMARY KEY,
+    entry_count INTEGER NOT NULL
+  ) STRICT`,
+  `CREATE TRIGGER increment_entry_count AFTER INSERT ON entries
+  BEGIN ${INCREMENT_ENTRY_COUNT} END`,
+  `CREATE TRIGGER decrement_entry_count AFTER DELETE ON entries
+  BEGIN ${DECREMENT_ENTRY_COUNT} END`,
+  `CREATE TRIGGER move_entry_count AFTER UPDATE ON entries
+  WHEN new.archived <> old.archived
+  BEGIN ${DECREMENT_ENTRY_COUNT} ${INCREMENT_ENTRY_COUNT} END`,
 ];
