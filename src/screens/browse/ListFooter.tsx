@@ -1,0 +1,131 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Button,
+  EmptyState,
+  QueryView,
+  Skeleton,
+} from '../../components';
+import type { BrowseCounts } from '../../database/browseRepository';
+import {
+  hasSearchOrFilters,
+  type BrowseCriteria,
+  type EntryStatus,
+} from '../../domain/browseCriteria';
+import { useAppStore } from '../../hooks/useAppRuntime';
+import { t } from '../../i18n';
+import { spacing } from '../../theme';
+import { useStackNavigation } from '../shared/useStackNavigation';
+import { isJournalEmpty } from './entryCounts';
+import type { BrowseResults } from './useBrowseResults';
+
+function NoEntries({
+  criteria,
+  counts,
+}: {
+  criteria: BrowseCriteria;
+  counts: BrowseCounts;
+}): ReactElement {
+  const navigation = useStackNavigation();
+  const actions = useAppStore('browse', state => state.actions);
+
+  function getContent(): ComponentProps<typeof EmptyState> {
+    if (isJournalEmpty(counts)) {
+      return {
+        message: t('browse.empty.journal'),
+        action: {
+          label: t('browse.beginEntry'),
+          onPress: () => navigation.navigate('EntryTypePicker'),
+        },
+      };
+    }
+    if (hasSearchOrFilters(criteria)) {
+      return {
+        message: t('browse.noMatches'),
+        action: {
+          label: t('browse.showAll'),
+          onPress: actions.clearSearchAndFilters,
+        },
+      };
+    }
+    if (criteria.status === 'archived') {
+      return { message: t('browse.empty.archived') };
+    }
+    return {
+      message: t('browse.empty.active'),
+      action: {
+        label: t('browse.openArchive'),
+        onPress: () => actions.updateCriteria({ status: 'archived' }),
+      },
+    };
+  }
+
+  return (
+    <View style={styles.empty}>
+      <EmptyState {...getContent()} />
+    </View>
+  );
+}
+
+function NoEntriesOnDay({ counts }: { counts: BrowseCounts }): ReactElement {
+  return (
+    <AppText variant="italic" color="textSecondary" align="center">
+      {t(counts.matching ? 'browse.noMatches' : 'browse.empty.day')}
+    </AppText>
+  );
+}
+
+/** Leads to the matches that the Active/Archived switch hides. */
+function OtherMatchesButton({
+  status,
+  counts,
+}: {
+  status: EntryStatus;
+  counts: BrowseCounts;
+}): ReactElement | null {
+  const { updateCriteria } = useAppStore('browse', state => state.actions);
+  const otherStatus = status === 'active' ? 'archived' : 'active';
+  const count = counts.matching?.[otherStatus];
+  if (!count) {
+    return null;
+  }
+  return (
+    <Button
+      variant="text"
+      label={t(`browse.otherMatches.${otherStatus}`, { count })}
+      onPress={() => updateCriteria({ status: otherStatus })}
+    />
+  );
+}
+
+/** The loading, error and empty states, and the end of a list that has entries. */
+export function ListFooter({
+  pages,
+  counts,
+  status,
+}: BrowseResults): ReactElement {
+  const isCalendar = useAppStore('browse', state => state.view === 'calendar');
+  const EmptyMessage = isCalendar ? NoEntriesOnDay : NoEntries;
+  const skeleton = <Skeleton cardHeights={[96, 96, 96]} />;
+  return (
+    <QueryView query={pages} placeholder={skeleton}>
+      {({ summaries, nextCursor, criteria }) =>
+        nextCursor !== null || !counts ? (
+          skeleton
+        ) : (
+          <>
+            {summaries.length === 0 && (
+              <EmptyMessage criteria={criteria} counts={counts} />
+            )}
+            <OtherMatchesButton status={status} counts={counts} />
+          </>
+        )
+      }
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { paddingTop: spacing.xxl, paddingBottom: spacing.sm },
+});
