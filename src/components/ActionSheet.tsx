@@ -1,8 +1,9 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { RowGroup } from './Card';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
+import { useActionAfterHide } from './useActionAfterHide';
 
 export interface SheetAction {
   label: string;
@@ -18,20 +19,13 @@ interface ActionSheetProps {
   onClose(): void;
 }
 
-/** Runs the chosen action after the sheet has closed, so that the action can present a dialog. */
 export function ActionSheet({
   actions,
   ...sheetProps
 }: ActionSheetProps): ReactElement {
-  const chosenActionRef = useRef<SheetAction | null>(null);
-
-  function runChosenAction(): void {
-    chosenActionRef.current?.onPress();
-    chosenActionRef.current = null;
-  }
-
+  const { closeThenRun, onHidden } = useActionAfterHide(sheetProps.onClose);
   return (
-    <Sheet {...sheetProps} onHidden={runChosenAction}>
+    <Sheet {...sheetProps} onHidden={onHidden}>
       <RowGroup>
         {actions.map(action => (
           <ListRow
@@ -39,10 +33,7 @@ export function ActionSheet({
             title={action.label}
             icon={action.icon}
             color={action.isDestructive ? 'danger' : undefined}
-            onPress={() => {
-              chosenActionRef.current = action;
-              sheetProps.onClose();
-            }}
+            onPress={() => closeThenRun(action.onPress)}
           />
         ))}
       </RowGroup>

@@ -35,5 +35,5 @@ export function ChoiceChips<Option extends string>({
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, paddingHorizontal: 10 },
+  chip: { flexGrow: 1, paddingHorizontal: 4 },
 });

@@ -39,3 +39,4 @@ export * from './SwitchRow';
 export * from './TarotThumbnail';
 export * from './TextField';
 export * from './ToastHost';
+export * from './useActionAfterHide';

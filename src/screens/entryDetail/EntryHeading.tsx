@@ -35,7 +35,10 @@ export function EntryHeading({
         {entry.title}
       </AppText>
       <AppText variant="caption" color="textSecondary" align="center">
-        {formatDateTime(entry, 'dateLong')}
+        {joinWithDots([
+          formatDateTime(entry, 'dateLong'),
+          t('moon.lunarDay', { day: Math.floor(entry.moon.ageDays) + 1 }),
+        ])}
       </AppText>
       <AppText variant="caption" color="accent" align="center">
         {joinWithDots([

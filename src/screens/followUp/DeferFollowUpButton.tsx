@@ -1,12 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Button, ButtonRow, Sheet } from '../../components';
-import type { FollowUpInput } from '../../domain/followUp/followUpInput';
+import { Button, ButtonRow, Sheet, useActionAfterHide } from '../../components';
+import {
+  listFollowUpIssues,
+  type FollowUpInput,
+} from '../../domain/followUp/followUpInput';
+import { useServices } from '../../hooks/useAppRuntime';
 import { useRunOperation } from '../../hooks/useRunOperation';
 import { t } from '../../i18n';
 import { postponeFollowUp, skipFollowUp } from '../../operations/deferFollowUp';
 import type { OperationContext } from '../../operations/OperationContext';
-import { isValidOffset } from '../../domain/followUp/offset';
 import { FollowUpPicker } from './FollowUpPicker';
 
 interface DeferFollowUpButtonProps {
@@ -25,22 +28,33 @@ export function DeferFollowUpButton({
   style,
   onDeferred,
 }: DeferFollowUpButtonProps): ReactElement {
+  const { clock } = useServices();
   const runOperation = useRunOperation();
   const [isVisible, setIsVisible] = useState(false);
   const [inputs, setInputs] = useState<FollowUpInput[]>([]);
-  const timing = inputs.at(0)?.timing;
-  const canPostpone =
-    timing !== undefined &&
-    (timing.kind !== 'offset' || isValidOffset(timing.offsetMinutes));
+  const { closeThenRun, onHidden } = useActionAfterHide(() =>
+    setIsVisible(false),
+  );
+  const issues = listFollowUpIssues(inputs, {
+    castAt: new Date(castAt),
+    now: clock.getNow(),
+    countsFrom: 'now',
+  });
 
-  async function deferFollowUp(
+  function openSheet(): void {
+    setInputs([]);
+    setIsVisible(true);
+  }
+
+  function deferFollowUp(
     operation: (context: OperationContext) => Promise<void>,
     message: string,
-  ): Promise<void> {
-    setIsVisible(false);
-    if (isVisible && (await runOperation(operation, message))) {
-      onDeferred?.();
-    }
+  ): void {
+    closeThenRun(async () => {
+      if (await runOperation(operation, message)) {
+        onDeferred?.();
+      }
+    });
   }
 
   return (
@@ -48,14 +62,14 @@ export function DeferFollowUpButton({
       <Button
         variant={variant}
         label={t('followUp.defer.open')}
-        onPress={() => setIsVisible(true)}
+        onPress={openSheet}
         style={style}
       />
       <Sheet
         isVisible={isVisible}
         title={t('followUp.defer.title')}
         onClose={() => setIsVisible(false)}
-        onHidden={() => setInputs([])}
+        onHidden={onHidden}
         footer={
           <ButtonRow>
             <Button
@@ -70,7 +84,7 @@ export function DeferFollowUpButton({
             />
             <Button
               label={t('followUp.defer.postpone')}
-              disabled={!canPostpone}
+              disabled={inputs.length === 0 || issues.length > 0}
               onPress={() =>
                 deferFollowUp(
                   context =>

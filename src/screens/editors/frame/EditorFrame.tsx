@@ -28,6 +28,8 @@ export function DateAndTitleFields<Type extends EntryType>({
       <TextField
         label={t('editor.title')}
         placeholder={formatDefaultTitle(type, occurrence, dateFormatter)}
+        minLineCount={1}
+        submitBehavior="blurAndSubmit"
         {...form.bindField('title')}
       />
     </>
