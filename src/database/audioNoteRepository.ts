@@ -42,6 +42,18 @@ export async function upsertAudioNote(
   );
 }
 
+/** Resolves whether the note exists. */
+export async function updateTranscriptRow(
+  executor: SqlExecutor,
+  note: Pick<AudioNote, 'id' | 'transcript' | 'updatedAt'>,
+): Promise<boolean> {
+  const rows = await executor.execute(
+    'UPDATE audio_notes SET transcript = ?, updated_at = ? WHERE id = ? RETURNING id',
+    [note.transcript, note.updatedAt, note.id],
+  );
+  return rows.length > 0;
+}
+
 export async function deleteAudioNoteRow(
   executor: SqlExecutor,
   audioNoteId: string,

@@ -29,8 +29,7 @@ export async function deleteAudioFiles(
 export async function deleteOrphanAudioFiles(
   context: OperationContext,
 ): Promise<void> {
-  await deleteAudioFiles(
-    context,
-    await context.services.files.listFileNames(AUDIO_DIRECTORY),
-  );
+  const { files, voice } = context.services;
+  await deleteAudioFiles(context, await files.listFileNames(AUDIO_DIRECTORY));
+  await voice.recognizer.deleteTemporaryFiles();
 }
