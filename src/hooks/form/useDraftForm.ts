@@ -3,12 +3,14 @@ import type { FormikValues } from 'formik';
 import { useEffect, useRef, useState } from 'react';
 import type { DraftTarget } from '../../domain/draft';
 import type { ValidationIssue } from '../../domain/validation';
+import { deleteAudioFiles } from '../../operations/deleteAudioFiles';
 import { recordFailure } from '../../operations/OperationContext';
 import { useOperationContext } from '../useAppRuntime';
 import { useStableCallback } from '../useStableCallback';
 import { useAutosave } from './useAutosave';
 import { useDraftStorage, type DraftStatus } from './useDraftStorage';
 import { useFormFields, type FormFields } from './useFormFields';
+import { useListChange } from './useListChange';
 
 /** The starting state of a form. */
 export interface FormSource<Values> {
@@ -89,6 +91,14 @@ export function useDraftForm<Values extends FormikValues>(
     if (isEditableRef.current) {
       updateDraft();
       fields.validateFields();
+    }
+  });
+
+  // A recording can end after the app entered the background, where the autosave timer does not run.
+  useListChange(audioFileNames, async removedFileNames => {
+    if (isEditableRef.current) {
+      await updateDraft();
+      await deleteAudioFiles(context, removedFileNames);
     }
   });
 

@@ -8,20 +8,29 @@ import type { DraftForm } from '../../hooks/form/useDraftForm';
 import { t } from '../../i18n';
 import { useStackNavigation } from './useStackNavigation';
 
+interface CloseFormDialogProps<Values> {
+  form: DraftForm<Values>;
+  continueLabel?: string;
+  /** Pass it while some input, such as a running recording, is not in the form yet. It must move that input there. */
+  flushInput?(): Promise<void>;
+}
+
 /** Intercepts every way of leaving a changed form, including Android Back, and asks Keep draft or Discard. */
 export function CloseFormDialog<Values>({
   form,
-}: {
-  form: DraftForm<Values>;
-}): ReactElement {
+  continueLabel = t('editor.draft.continueEditing'),
+  flushInput,
+}: CloseFormDialogProps<Values>): ReactElement {
   const navigation = useStackNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
     null,
   );
   const isFinished = form.status === 'saved' || form.status === 'closed';
+  const hasChanges = form.hasChanges || flushInput !== undefined;
 
-  usePreventRemove(form.hasChanges && !isFinished, ({ data }) => {
+  usePreventRemove(hasChanges && !isFinished, async ({ data }) => {
     if (form.status !== 'saving') {
+      await flushInput?.();
       setPendingAction(data.action);
     }
   });
@@ -60,7 +69,7 @@ export function CloseFormDialog<Values>({
       </ButtonRow>
       <Button
         variant="text"
-        label={t('editor.draft.continueEditing')}
+        label={continueLabel}
         onPress={() => setPendingAction(null)}
       />
     </Dialog>

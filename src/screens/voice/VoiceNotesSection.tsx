@@ -1,11 +1,39 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { Section } from '../../components';
 import type { AudioNote } from '../../domain/audioNote';
 import type { EntryType } from '../../domain/entry/entry';
+import { t } from '../../i18n';
+import { useStackNavigation } from '../shared/useStackNavigation';
+import { SavedVoiceNote } from './SavedVoiceNote';
+import { AddVoiceNoteRow } from './VoiceNoteCard';
 
-export function VoiceNotesSection(_props: {
+interface VoiceNotesSectionProps {
   entryId: string;
   entryType: EntryType;
   audioNotes: AudioNote[];
-}): ReactNode {
-  return null;
+}
+
+export function VoiceNotesSection({
+  entryId,
+  entryType,
+  audioNotes,
+}: VoiceNotesSectionProps): ReactElement {
+  const navigation = useStackNavigation();
+  // A voice entry needs one recording, so its last note is deleted with the entry.
+  const areNotesRemovable = entryType !== 'voice' || audioNotes.length > 1;
+  return (
+    <Section title={t('voice.notes')}>
+      {audioNotes.map((note, index) => (
+        <SavedVoiceNote
+          key={note.id}
+          note={note}
+          number={index + 1}
+          isRemovable={areNotesRemovable}
+        />
+      ))}
+      <AddVoiceNoteRow
+        onPress={() => navigation.navigate('VoiceRecorder', { entryId })}
+      />
+    </Section>
+  );
 }

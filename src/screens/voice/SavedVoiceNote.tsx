@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, IconButton } from '../../components';
+import { listTranscriptIssues, type AudioNote } from '../../domain/audioNote';
+import { useAutosave } from '../../hooks/form/useAutosave';
+import { useRunOperation } from '../../hooks/useRunOperation';
+import { t } from '../../i18n';
+import { formatIssue } from '../../i18n/formatIssue';
+import { deleteAudioNote, updateTranscript } from '../../operations/audioNotes';
+import { TranscriptField, TranscriptText } from './Transcript';
+import { VoiceNoteCard } from './VoiceNoteCard';
+
+interface NoteProps {
+  note: AudioNote;
+  number: number;
+}
+
+/** Saves while the user types, so that the lock or a process kill loses no text. */
+function TranscriptEditor({
+  note,
+  number,
+  onDone,
+}: NoteProps & { onDone(): void }): ReactElement {
+  const runOperation = useRunOperation();
+  const [transcript, setTranscript] = useState(note.transcript);
+  const [error] = listTranscriptIssues(transcript).map(formatIssue);
+
+  async function saveTranscript(): Promise<boolean> {
+    return (
+      !error &&
+      runOperation(context => updateTranscript(context, note, transcript))
+    );
+  }
+  useAutosave(transcript, saveTranscript);
+
+  return (
+    <>
+      <TranscriptField
+        number={number}
+        autoFocus
+        value={transcript}
+        error={error}
+        onChange={setTranscript}
+      />
+      <Button
+        variant="compact"
+        label={t('common.done')}
+        onPress={async () => (await saveTranscript()) && onDone()}
+        style={styles.doneButton}
+      />
+    </>
+  );
+}
+
+export function SavedVoiceNote({
+  note,
+  number,
+  isRemovable,
+}: NoteProps & { isRemovable: boolean }): ReactElement {
+  const runOperation = useRunOperation();
+  const [isEditing, setIsEditing] = useState(false);
+
+  function removeNote(): void {
+    runOperation(
+      context => deleteAudioNote(context, note),
+      t('voice.note.removedMessage'),
+    );
+  }
+
+  return (
+    <VoiceNoteCard
+      note={note}
+      number={number}
+      onRemove={isRemovable ? removeNote : undefined}
+      action={
+        !isEditing && (
+          <IconButton
+            icon="pencil-outline"
+            iconSize={20}
+            color="accent"
+            label={t('voice.note.editTranscript', { number })}
+            onPress={() => setIsEditing(true)}
+          />
+        )
+      }
+    >
+      {isEditing ? (
+        <TranscriptEditor
+          note={note}
+          number={number}
+          onDone={() => setIsEditing(false)}
+        />
+      ) : (
+        <TranscriptText text={note.transcript.trim()} />
+      )}
+    </VoiceNoteCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  doneButton: { alignSelf: 'flex-end', minWidth: 96 },
+});
