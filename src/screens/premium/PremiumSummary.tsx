@@ -21,7 +21,12 @@ export function PremiumSummary({
         <AppText variant="display" align="center" role="heading">
           {t(`premium.${stage}.heading`)}
         </AppText>
-        <AppText variant="quote" color="accent" align="center">
+        <AppText
+          variant="quote"
+          color="accent"
+          align="center"
+          style={styles.message}
+        >
           {t(`premium.${stage}.message`)}
         </AppText>
       </View>
@@ -52,5 +57,6 @@ export function PremiumSummary({
 
 const styles = StyleSheet.create({
   body: { justifyContent: 'center' },
-  heading: { gap: spacing.xs, paddingHorizontal: spacing.md },
+  heading: { alignItems: 'center', gap: spacing.xs },
+  message: { maxWidth: 280 },
 });
