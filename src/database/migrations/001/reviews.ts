@@ -1,3 +1,5 @@
+import { INSIGHTS_SCHEMA } from './insights';
+
 export const REVIEW_SCHEMA = [
   `CREATE TABLE reviews (
     id TEXT PRIMARY KEY,
@@ -13,4 +15,6 @@ export const REVIEW_SCHEMA = [
   ) STRICT`,
   'CREATE INDEX reviews_by_entry ON reviews (entry_id, created_at, outcome)',
   'CREATE INDEX reviews_by_follow_up ON reviews (follow_up_id)',
+
+  ...INSIGHTS_SCHEMA,
 ];
