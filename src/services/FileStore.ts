@@ -14,6 +14,11 @@ export interface FileStore {
   readText(path: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Renames atomically. `destinationPath` must not exist. */
+  moveFile(sourcePath: string, destinationPath: string): Promise<void>;
+  getFileSize(path: string): Promise<number>;
+  /** Returns the digest of a file in lowercase hexadecimal. */
+  computeSha256(path: string): Promise<string>;
   /** Removes a file, or a directory with its contents. A missing path is not an error. */
   deletePath(path: string): Promise<void>;
   getFreeBytes(): Promise<number>;

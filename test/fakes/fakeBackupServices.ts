@@ -1,6 +1,11 @@
 import type { BackupServices } from '../../src/services/BackupServices';
 import type { FakeDevice } from './createFakeServices';
+import { FakeArchiver } from './fakeArchiver';
+import { FakeDocumentPicker } from './fakeDocumentPicker';
 
-export function createFakeBackupServices(_device: FakeDevice): BackupServices {
-  return {};
+export function createFakeBackupServices({ files }: FakeDevice) {
+  return {
+    archiver: new FakeArchiver(files),
+    documentPicker: new FakeDocumentPicker(files),
+  } satisfies BackupServices;
 }

@@ -4,6 +4,8 @@ export class FakeFileStore implements FileStore {
   /** File contents by path. */
   readonly contents = new Map<string, string>();
   freeBytes = 10 * 1024 ** 3;
+  /** Runs before each read and write. Throw to inject a failure, or return a promise to delay the access. */
+  beforeAccess: ((path: string) => void | Promise<void>) | null = null;
 
   private readonly directories = new Set(['']);
 
@@ -30,6 +32,7 @@ export class FakeFileStore implements FileStore {
   }
 
   async readText(path: string) {
+    await this.beforeAccess?.(path);
     const text = this.contents.get(path);
     if (text === undefined) {
       throw new Error(`ENOENT: ${path}`);
@@ -38,6 +41,7 @@ export class FakeFileStore implements FileStore {
   }
 
   async writeText(path: string, text: string) {
+    await this.beforeAccess?.(path);
     if (!this.directories.has(path.split('/').slice(0, -1).join('/'))) {
       throw new Error(`ENOENT: the directory of ${path} does not exist`);
     }
@@ -51,7 +55,33 @@ export class FakeFileStore implements FileStore {
     await this.writeText(destinationPath, await this.readText(sourcePath));
   }
 
+  async moveFile(sourcePath: string, destinationPath: string) {
+    // iOS rejects an existing destination, and Android overwrites it.
+    if (this.contents.has(destinationPath)) {
+      throw new Error(`EEXIST: ${destinationPath}`);
+    }
+    await this.copyFile(sourcePath, destinationPath);
+    this.contents.delete(sourcePath);
+  }
+
+  async getFileSize(path: string) {
+    return (await this.readText(path)).length;
+  }
+
+  async computeSha256(path: string) {
+    const digest = await crypto.subtle.digest(
+      'SHA-256',
+      new TextEncoder().encode(await this.readText(path)),
+    );
+    return Array.from(new Uint8Array(digest), byte =>
+      byte.toString(16).padStart(2, '0'),
+    ).join('');
+  }
+
   async deletePath(path: string) {
+    if (this.contents.delete(path)) {
+      return;
+    }
     for (const candidate of [...this.contents.keys(), ...this.directories]) {
       if (candidate === path || candidate.startsWith(`${path}/`)) {
         this.contents.delete(candidate);

@@ -1,5 +1,7 @@
 import type { BackupServices } from '../BackupServices';
+import { documentPicker } from './documentPicker';
+import { zipArchiver } from './zipArchiver';
 
 export function createBackupServices(): BackupServices {
-  return {};
+  return { archiver: zipArchiver, documentPicker };
 }

@@ -2,8 +2,11 @@ import {
   copyFile,
   exists,
   getFSInfo,
+  hash,
+  moveFile,
   readdir,
   readFile,
+  stat,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -19,6 +22,10 @@ export const fileStore: FileStore = {
   writeText: (path, text) => writeFile(getAbsolutePath(path), text, 'utf8'),
   copyFile: (sourcePath, destinationPath) =>
     copyFile(getAbsolutePath(sourcePath), getAbsolutePath(destinationPath)),
+  moveFile: (sourcePath, destinationPath) =>
+    moveFile(getAbsolutePath(sourcePath), getAbsolutePath(destinationPath)),
+  getFileSize: async path => (await stat(getAbsolutePath(path))).size,
+  computeSha256: path => hash(getAbsolutePath(path), 'sha256'),
   async deletePath(path) {
     // unlink rejects for a missing path.
     if (await fileStore.exists(path)) {
