@@ -45,6 +45,9 @@ test('captures a reading from the draw to its entry', async ({ preview }) => {
   await preview.pressButton('Save reading');
   await expect(preview.getVisibleText('Edit entry')).toBeVisible();
   await preview.captureScreenshot('tarot-entry');
+  await preview.pressButton(/^Outcome:/);
+  await preview.captureScreenshot('tarot-entry-meaning');
+  await preview.page.keyboard.press('Escape');
   await preview.scrollToHeading('Notes');
   await preview.captureScreenshot('tarot-entry-end');
 });

@@ -21,6 +21,8 @@ interface DealtSlotProps {
   position: number;
   /** Read on mount. When false, the card starts in its slot. */
   shouldAnimate: boolean;
+  /** Draws the slot above a later one that crosses it. */
+  isOnTop: boolean;
   children: ReactNode;
 }
 
@@ -30,6 +32,7 @@ export function DealtSlot({
   deckSlot,
   position,
   shouldAnimate,
+  isOnTop,
   children,
 }: DealtSlotProps): ReactElement {
   const isMotionReduced = useReducedMotion();
@@ -62,7 +65,9 @@ export function DealtSlot({
   });
 
   return (
-    <Animated.View style={[styles.slot, { left, top }, dealStyle]}>
+    <Animated.View
+      style={[styles.slot, isOnTop && styles.onTop, { left, top }, dealStyle]}
+    >
       {children}
     </Animated.View>
   );
@@ -70,4 +75,5 @@ export function DealtSlot({
 
 const styles = StyleSheet.create({
   slot: { position: 'absolute' },
+  onTop: { zIndex: 1 },
 });

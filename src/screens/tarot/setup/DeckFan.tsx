@@ -21,9 +21,10 @@ const CARD_OFFSETS = [-3, 3, -2, 2, -1, 1, 0];
 const STEP_DEGREES = 10.5;
 // Multiples of the card width.
 const PIVOT_DISTANCE = 1.65;
+const SIDE_CARD_DROP = 0.16;
 const FAN_WIDTH = 3.8;
-const FAN_HEIGHT = 2.35;
-const MAX_WINDOW_HEIGHT_FRACTION = 0.29;
+const FAN_HEIGHT = 2.4;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.3;
 
 // The fan closes, splits into two piles and merges, twice.
 const KEYFRAMES = [0, 0.24, 0.43, 0.62, 0.81, 1];
@@ -42,6 +43,7 @@ function FanCard({
   shuffleProgress,
 }: FanCardProps): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const top = offset === 0 ? 0 : SIDE_CARD_DROP * width;
   const fanStyle = useAnimatedStyle(() => {
     const progress = isMotionReduced ? 0 : shuffleProgress.get();
     const openFraction = interpolate(progress, KEYFRAMES, OPEN_FRACTIONS);
@@ -56,7 +58,9 @@ function FanCard({
     };
   });
   return (
-    <Animated.View style={[styles.card, getCardShape(width), fanStyle]}>
+    <Animated.View
+      style={[styles.card, getCardShape(width), { top }, fanStyle]}
+    >
       <CardBack width={width} />
     </Animated.View>
   );

@@ -7,6 +7,8 @@ import { computeSpreadLayout, fitCardWidth } from '../board/spreadLayout';
 
 const BOUNDS = { width: 56, height: 54 };
 const MAX_CARD_WIDTH = 22;
+// Widens the gaps between cards, which would be under a point at this scale.
+const CARD_INSET = 1;
 
 interface SpreadDiagramProps {
   spreadId: SpreadId;
@@ -26,7 +28,7 @@ export function SpreadDiagram({
           <View
             key={position}
             style={[
-              getCardShape(cardWidth),
+              getCardShape(cardWidth - CARD_INSET),
               styles.card,
               isFilled && styles.filled,
               crossedPosition !== undefined && styles.crossing,
