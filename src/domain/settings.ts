@@ -1,6 +1,8 @@
 export const HEMISPHERES = ['northern', 'southern'] as const;
 export type Hemisphere = (typeof HEMISPHERES)[number];
 
+export const LOCK_TIMEOUTS_SEC = [0, 60, 300];
+
 export interface Settings {
   lockEnabled: boolean;
   lockTimeoutSec: number;
