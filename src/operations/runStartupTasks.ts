@@ -1,10 +1,23 @@
+import { readSettings } from '../database/settingsRepository';
 import { deleteBackupTemporaryFiles } from './backup/temporaryFiles';
 import { deleteOrphanAudioFiles } from './deleteAudioFiles';
 import { recordFailure, type OperationContext } from './OperationContext';
 
-const STARTUP_TASKS = [deleteBackupTemporaryFiles, deleteOrphanAudioFiles];
+async function startDiagnostics({
+  database,
+  services: { diagnostics },
+}: OperationContext): Promise<void> {
+  await diagnostics.setEnabled((await readSettings(database)).diagnostics);
+  await diagnostics.flush();
+}
 
-/** Cleans up after an interrupted process. A failed task does not stop the others. */
+const STARTUP_TASKS = [
+  startDiagnostics,
+  deleteBackupTemporaryFiles,
+  deleteOrphanAudioFiles,
+];
+
+/** Starts diagnostics and cleans up after an interrupted process. A failed task does not stop the others. */
 export async function runStartupTasks(
   context: OperationContext,
 ): Promise<void> {

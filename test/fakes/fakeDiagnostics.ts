@@ -5,10 +5,28 @@ import type {
 
 export class FakeDiagnostics implements Diagnostics {
   events: DiagnosticEvent[] = [];
+  hasEndpoint = false;
+  isEnabled = true;
+  flushCount = 0;
 
   record(event: DiagnosticEvent) {
-    this.events.push(event);
+    if (this.isEnabled) {
+      this.events.push(event);
+    }
   }
 
-  async flush() {}
+  async flush() {
+    this.flushCount += 1;
+  }
+
+  async clearQueue() {
+    this.events = [];
+  }
+
+  async setEnabled(isEnabled: boolean) {
+    this.isEnabled = isEnabled;
+    if (!isEnabled) {
+      await this.clearQueue();
+    }
+  }
 }

@@ -1,6 +1,17 @@
-import type { DiagnosticEvent, Diagnostics } from '../Diagnostics';
+import { getVersion } from 'react-native-device-info';
+import type { Diagnostics } from '../Diagnostics';
+import { createDiagnosticsQueue } from '../diagnosticsQueue';
+import { systemClock } from './clock';
+import { fileStore } from './fileStore';
+
+// babel-preset-expo inlines EXPO_PUBLIC_ variables when it bundles.
+declare const process: { env: { EXPO_PUBLIC_DIAGNOSTICS_ENDPOINT?: string } };
 
 export function createDiagnostics(): Diagnostics {
-  const events: DiagnosticEvent[] = [];
-  return { record: event => events.push(event), flush: async () => {} };
+  return createDiagnosticsQueue({
+    appVersion: getVersion(),
+    clock: systemClock,
+    files: fileStore,
+    endpoint: process.env.EXPO_PUBLIC_DIAGNOSTICS_ENDPOINT,
+  });
 }
