@@ -1,30 +1,29 @@
 import type { ReactElement } from 'react';
+import { HemisphereContext, ToastHost } from '../components';
 import {
-  HemisphereContext,
-  OverlaysAllowedContext,
-  ToastHost,
-} from '../components';
-import { AppRuntimeContext, useAppStore } from '../hooks/useAppRuntime';
-import { useIsLocked } from '../hooks/useIsLocked';
+  AppRuntimeContext,
+  useAppStore,
+  useServices,
+} from '../hooks/useAppRuntime';
+import { useLifecycleChange } from '../hooks/useLifecycleChange';
 import { useReminderSync } from '../hooks/useReminderSync';
-import { useStartup } from '../hooks/useStartup';
+import { RestartRuntimeContext, useStartup } from '../hooks/useStartup';
 import { LockGate } from '../screens/lock/LockGate';
 import { StartupScreen } from '../screens/startup/StartupScreen';
 import type { Services } from '../services/Services';
 import { RootNavigator } from './RootNavigator';
 
 function OpenJournal(): ReactElement {
+  const { diagnostics } = useServices();
   const hemisphere = useAppStore('settings', settings => settings.hemisphere);
-  const isLocked = useIsLocked();
   useReminderSync();
+  useLifecycleChange(state => state === 'active' && diagnostics.flush());
   return (
     <HemisphereContext value={hemisphere}>
-      <OverlaysAllowedContext value={!isLocked}>
-        <LockGate>
-          <RootNavigator />
-        </LockGate>
+      <LockGate>
+        <RootNavigator />
         <ToastHost />
-      </OverlaysAllowedContext>
+      </LockGate>
     </HemisphereContext>
   );
 }
@@ -35,13 +34,15 @@ export function JournalRoot({
 }: {
   services: Services;
 }): ReactElement {
-  const { runtime, failure, retry } = useStartup(services);
+  const { runtime, failure, restartRuntime } = useStartup(services);
   if (!runtime) {
-    return <StartupScreen failure={failure} onRetry={retry} />;
+    return <StartupScreen failure={failure} onRetry={restartRuntime} />;
   }
   return (
     <AppRuntimeContext value={runtime}>
-      <OpenJournal />
+      <RestartRuntimeContext value={restartRuntime}>
+        <OpenJournal />
+      </RestartRuntimeContext>
     </AppRuntimeContext>
   );
 }

@@ -22,7 +22,9 @@ export function SettingRow({
 }: SettingRowProps): ReactElement {
   return (
     <PressTarget
-      aria-label={[title, value, warning].filter(Boolean).join(', ')}
+      aria-label={title}
+      aria-valuetext={value}
+      accessibilityHint={warning}
       onPress={onPress}
       style={styles.row}
     >

@@ -1,40 +1,46 @@
 import type { ReactElement } from 'react';
-import { RowGroup, Screen, ScrollBody, Section } from '../../components';
-import { useAppStore } from '../../hooks/useAppRuntime';
-import { useNow } from '../../hooks/useNow';
+import {
+  AppText,
+  RowGroup,
+  Screen,
+  ScrollBody,
+  Section,
+} from '../../components';
+import { useServices } from '../../hooks/useAppRuntime';
 import { t } from '../../i18n';
-import { useDateFormatter } from '../../i18n/dateFormatter';
 import type { StackScreenProps } from '../../navigation/routes';
+import { JournalSection } from './JournalSection';
+import { PrivacySection } from './PrivacySection';
+import { RemindersSection } from './RemindersSection';
 import { SettingRow } from './SettingRow';
 
 export function SettingsScreen({
   navigation,
 }: StackScreenProps<'Settings'>): ReactElement {
-  const lastBackupAt = useAppStore('settings', state => state.lastBackupAt);
-  const { formatRecentDate } = useDateFormatter();
-  const now = useNow();
+  const { appVersion } = useServices();
   return (
     <Screen title={t('settings.title')} onBack={navigation.goBack}>
       <ScrollBody>
-        <Section title={t('settings.sections.journal')}>
+        <PrivacySection />
+        <RemindersSection />
+        <JournalSection />
+        <Section title={t('settings.sections.about')}>
           <RowGroup>
             <SettingRow
-              icon="archive-arrow-up-outline"
-              title={t('settings.backup')}
-              value={
-                lastBackupAt
-                  ? formatRecentDate(new Date(lastBackupAt), now)
-                  : undefined
-              }
-              onPress={() => navigation.navigate('Backup')}
+              icon="shield-moon-outline"
+              title={t('settings.privacy.title')}
+              onPress={() => navigation.navigate('Privacy')}
             />
             <SettingRow
-              icon="star-four-points-outline"
-              title={t('settings.premium')}
-              onPress={() => navigation.navigate('Premium')}
+              icon="book-open-page-variant-outline"
+              title={t('settings.credits.title')}
+              onPress={() => navigation.navigate('Credits')}
             />
           </RowGroup>
         </Section>
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t('settings.version', { appVersion })}
+        </AppText>
       </ScrollBody>
     </Screen>
   );

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Emblem, EmptyState, Screen, ScrollBody } from '../../components';
+import { View } from 'react-native';
+import { EmptyState } from '../../components';
 import type { StartupFailure } from '../../hooks/useStartup';
 import { t } from '../../i18n';
+import { SplashScreen } from './SplashScreen';
 
 interface StartupScreenProps {
   failure: StartupFailure | undefined;
@@ -14,23 +15,16 @@ export function StartupScreen({
   onRetry,
 }: StartupScreenProps): ReactElement {
   return (
-    <Screen>
-      <ScrollBody style={styles.body}>
-        <Emblem size={160} />
-        {failure && (
-          <View>
-            <EmptyState
-              title={t(`common.openError.${failure}.title`)}
-              message={t(`common.openError.${failure}.message`)}
-              action={{ label: t('common.tryAgain'), onPress: onRetry }}
-            />
-          </View>
-        )}
-      </ScrollBody>
-    </Screen>
+    <SplashScreen>
+      {failure && (
+        <View>
+          <EmptyState
+            title={t(`common.openError.${failure}.title`)}
+            message={t(`common.openError.${failure}.message`)}
+            action={{ label: t('common.tryAgain'), onPress: onRetry }}
+          />
+        </View>
+      )}
+    </SplashScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { alignItems: 'center', justifyContent: 'center' },
-});
