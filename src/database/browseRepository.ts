@@ -17,7 +17,7 @@ import { listEntriesByIds } from './entryRepository';
 import { listReviews } from './reviewRepository';
 
 /** Fills the tallest phone in every view. */
-export const FIRST_PAGE_SIZE = 12;
+export const FIRST_PAGE_SIZE = 10;
 
 export interface PageRequest {
   limit: number;

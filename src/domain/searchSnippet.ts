@@ -1,5 +1,9 @@
 import { collapseWhitespace } from './entry/terms';
-import { foldText, isUnspacedTerm, normalizeSearchText } from './searchText';
+import {
+  foldAndJoinText,
+  isUnspacedTerm,
+  normalizeSearchText,
+} from './searchText';
 
 export interface TextRange {
   start: number;
@@ -26,7 +30,7 @@ function listCandidateTerms(text: string, terms: string[]): string[] {
   if (terms.length === 0) {
     return [];
   }
-  const foldedText = foldText(text).replaceAll("'", '');
+  const foldedText = foldAndJoinText(text);
   return terms.filter(term => foldedText.includes(term));
 }
 
@@ -87,8 +91,12 @@ function alignToCodePoint(text: string, index: number): number {
   return (text.codePointAt(index - 1) ?? 0) > 0xffff ? index - 1 : index;
 }
 
-/** Returns about SNIPPET_LENGTH characters around `matchIndex`, cut at spaces where the text has them. */
-function getSnippetRange(text: string, matchIndex: number): TextRange {
+/** Returns at most `maxLength` characters around `matchIndex`, cut at spaces where the text has them. */
+function getSnippetRange(
+  text: string,
+  matchIndex: number,
+  maxLength: number,
+): TextRange {
   const minStart = Math.max(0, matchIndex - LEADING_CONTEXT_LENGTH);
   const wordStart = text.indexOf(' ', minStart - 1) + 1;
   const start =
@@ -96,7 +104,7 @@ function getSnippetRange(text: string, matchIndex: number): TextRange {
       ? wordStart
       : alignToCodePoint(text, minStart);
 
-  const maxEnd = Math.min(text.length, start + SNIPPET_LENGTH);
+  const maxEnd = Math.min(text.length, start + maxLength);
   const wordEnd = text.lastIndexOf(' ', maxEnd);
   const end =
     maxEnd < text.length && wordEnd > matchIndex
@@ -105,8 +113,15 @@ function getSnippetRange(text: string, matchIndex: number): TextRange {
   return { start, end };
 }
 
-function truncateSnippet({ text, matches }: Snippet): Snippet {
-  const { start, end } = getSnippetRange(text, matches[0]?.start ?? 0);
+function truncateSnippet(
+  { text, matches }: Snippet,
+  maxLength = SNIPPET_LENGTH,
+): Snippet {
+  const { start, end } = getSnippetRange(
+    text,
+    matches[0]?.start ?? 0,
+    maxLength,
+  );
   const prefix = start > 0 ? ELLIPSIS : '';
   const suffix = end < text.length ? ELLIPSIS : '';
   const offset = prefix.length - start;
@@ -152,6 +167,12 @@ export function findMatchSnippet(
 }
 
 /** Returns the start of `text` on one line. */
-export function createOpeningSnippet(text: string): Snippet {
-  return truncateSnippet({ text: collapseWhitespace(text), matches: [] });
+export function createOpeningSnippet(
+  text: string,
+  maxLength?: number,
+): Snippet {
+  return truncateSnippet(
+    { text: collapseWhitespace(text), matches: [] },
+    maxLength,
+  );
 }

@@ -16,6 +16,8 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ŋ: 'n',
   ŧ: 't',
   ς: 'σ',
+  // The decomposition of ŉ contains this modifier letter.
+  ʼ: "'",
 };
 const REPLACED_LETTERS = new RegExp(
   `[${Object.keys(LETTER_REPLACEMENTS).join('')}]`,
@@ -92,10 +94,15 @@ export function buildIndexText(fields: string[]): string {
   );
 }
 
+/** Folds `text` and joins the parts of each word that has an apostrophe. */
+export function foldAndJoinText(text: string): string {
+  return foldText(text).replaceAll("'", '');
+}
+
 /** Returns the distinct normalized words of a query. An entry must match all of them. */
 export function listQueryTerms(searchText: string): string[] {
   const text = normalizeSearchText(
-    searchText.trim().slice(0, MAX_QUERY_LENGTH),
+    foldAndJoinText(searchText.trim().slice(0, MAX_QUERY_LENGTH)),
   );
   return text === '' ? [] : [...new Set(text.split(' '))];
 }

@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Section } from '../../components';
-import type { Occurrence } from '../../domain/localTime';
+import { getDeviceUtcOffset, type Occurrence } from '../../domain/localTime';
 import { useAppStore } from '../../hooks/useAppRuntime';
 import { useDateFormatter } from '../../i18n/dateFormatter';
 import { spacing } from '../../theme';
@@ -71,7 +71,8 @@ export function EntryList({
   const { pages } = results;
 
   const summaries = pages.hasError ? undefined : pages.data?.summaries;
-  const columnCount = fontScale < MIN_SINGLE_COLUMN_FONT_SCALE ? 2 : 1;
+  const columnCount =
+    view === 'grid' && fontScale < MIN_SINGLE_COLUMN_FONT_SCALE ? 2 : 1;
   const items = useMemo(
     () => createListItems(summaries ?? [], view, columnCount),
     [summaries, view, columnCount],
@@ -102,10 +103,15 @@ export function EntryList({
         <View style={styles.header}>
           <BrowseControls counts={results.counts} />
           <FilterChips />
-          {view === 'calendar' && <LunarCalendar {...results} />}
+          {view === 'calendar' && (
+            // The key recomputes the month after a change of time zone.
+            <LunarCalendar key={getDeviceUtcOffset(results.now)} {...results} />
+          )}
         </View>
       }
-      ListFooterComponent={<ListFooter {...results} />}
+      ListFooterComponent={
+        <ListFooter {...results} columnCount={columnCount} />
+      }
     />
   );
 }

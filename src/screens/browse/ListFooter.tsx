@@ -62,7 +62,7 @@ function NoEntries({
   }
 
   return (
-    <View style={styles.empty}>
+    <View style={styles.message}>
       <EmptyState {...getContent()} />
     </View>
   );
@@ -99,33 +99,51 @@ function OtherMatchesButton({
   );
 }
 
+function ListSkeleton({ columnCount }: { columnCount: number }): ReactElement {
+  const cardHeights = columnCount > 1 ? [200, 200] : [88, 88, 88];
+  return (
+    <View style={styles.skeleton}>
+      {Array.from({ length: columnCount }, (_, index) => (
+        <View key={index} aria-hidden={index > 0} style={styles.column}>
+          <Skeleton cardHeights={cardHeights} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 /** The loading, error and empty states, and the end of a list that has entries. */
 export function ListFooter({
   pages,
   counts,
   status,
-}: BrowseResults): ReactElement {
+  columnCount,
+}: BrowseResults & { columnCount: number }): ReactElement {
   const isCalendar = useAppStore('browse', state => state.view === 'calendar');
   const EmptyMessage = isCalendar ? NoEntriesOnDay : NoEntries;
-  const skeleton = <Skeleton cardHeights={[96, 96, 96]} />;
+  const skeleton = <ListSkeleton columnCount={columnCount} />;
   return (
-    <QueryView query={pages} placeholder={skeleton}>
-      {({ summaries, nextCursor, criteria }) =>
-        nextCursor !== null || !counts ? (
-          skeleton
-        ) : (
-          <>
-            {summaries.length === 0 && (
-              <EmptyMessage criteria={criteria} counts={counts} />
-            )}
-            <OtherMatchesButton status={status} counts={counts} />
-          </>
-        )
-      }
-    </QueryView>
+    <View style={pages.hasError && styles.message}>
+      <QueryView query={pages} placeholder={skeleton}>
+        {({ summaries, nextCursor, criteria }) =>
+          nextCursor !== null || !counts ? (
+            skeleton
+          ) : (
+            <>
+              {summaries.length === 0 && (
+                <EmptyMessage criteria={criteria} counts={counts} />
+              )}
+              <OtherMatchesButton status={status} counts={counts} />
+            </>
+          )
+        }
+      </QueryView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  empty: { paddingTop: spacing.xxl, paddingBottom: spacing.sm },
+  message: { paddingTop: spacing.xxl, paddingBottom: spacing.sm },
+  skeleton: { flexDirection: 'row', gap: spacing.md },
+  column: { flex: 1 },
 });

@@ -9,7 +9,7 @@ import type { Database } from '../../database/Database';
 import type { BrowseCriteria } from '../../domain/browseCriteria';
 import { useFocusedRevision, useQuery } from '../../hooks/useQuery';
 
-const NEXT_PAGE_SIZE = 48;
+const NEXT_PAGE_SIZE = 40;
 
 /** The pages loaded so far, joined. */
 export interface LoadedPages extends BrowsePage {

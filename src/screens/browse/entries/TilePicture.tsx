@@ -9,13 +9,14 @@ import {
   SigilGlyph,
   TarotThumbnail,
 } from '../../../components';
-import { SABBAT_ICONS } from '../../../components/sabbatIcons';
 import type { EntrySummary } from '../../../domain/entry/entrySummary';
+import { createOpeningSnippet } from '../../../domain/searchSnippet';
 import { t } from '../../../i18n';
 import { colors, spacing } from '../../../theme';
 
 const PICTURE_HEIGHT = 116;
 const ICON_SIZE = 56;
+const QUOTE_LENGTH = 46;
 
 const Glow = memo(function Glow(): ReactElement {
   const gradientId = useId();
@@ -55,11 +56,7 @@ function Illustration({
     case 'tarot':
       return <TarotThumbnail cards={entry.details.cards} height={88} />;
     case 'ritual':
-      return entry.details.sabbat ? (
-        <Icon name={SABBAT_ICONS[entry.details.sabbat]} size={ICON_SIZE} />
-      ) : (
-        typeIcon
-      );
+      return typeIcon;
     case 'voice':
       return <Icon name="waveform" size={ICON_SIZE} />;
     case 'dream':
@@ -71,10 +68,12 @@ function Illustration({
         <AppText
           variant="italic"
           align="center"
-          numberOfLines={3}
+          numberOfLines={4}
           style={styles.quote}
         >
-          {t('common.quoted', { text: excerpt.text })}
+          {t('common.quoted', {
+            text: createOpeningSnippet(excerpt.text, QUOTE_LENGTH).text,
+          })}
         </AppText>
       );
   }
