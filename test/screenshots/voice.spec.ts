@@ -62,6 +62,8 @@ test('captures voice notes attached to a spell', async ({ preview }) => {
   await preview.captureScreenshot('voice-field');
   await preview.pressButton('Save spell');
   await expect(preview.getVisibleText('Log review')).toBeVisible();
+  await preview.scrollToHeading('Voice notes');
+  await preview.captureScreenshot('voice-section');
   await preview.pressButton('Add a voice note');
   await recordForSeconds(preview);
   await preview.pressButton('Stop recording');

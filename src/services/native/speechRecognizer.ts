@@ -88,7 +88,7 @@ async function recordFile(
     }
   }
 
-  // Not every Android recognition service emits `volumechange`, so a timer reports progress.
+  // Android does not guarantee `volumechange` events, so a timer reports progress.
   const progressTimer = setInterval(() => {
     if (startedAtMs !== null && !signal.aborted) {
       onProgress({ durationSec: (Date.now() - startedAtMs) / 1000, level });

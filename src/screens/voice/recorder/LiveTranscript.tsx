@@ -1,9 +1,9 @@
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, Text } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText, Card, Section } from '../../../components';
 import { t } from '../../../i18n';
-import { spacing } from '../../../theme';
+import { colors, spacing } from '../../../theme';
 import type { RecorderProps } from './useRecorder';
 
 export function LiveTranscript({ recorder }: RecorderProps): ReactElement {
@@ -34,13 +34,7 @@ export function LiveTranscript({ recorder }: RecorderProps): ReactElement {
               {finalText}
               {finalText !== '' && interimText !== '' && ' '}
               {interimText !== '' && (
-                <AppText
-                  variant="lead"
-                  color="textSecondary"
-                  style={styles.text}
-                >
-                  {interimText}…
-                </AppText>
+                <Text style={styles.interimText}>{interimText}…</Text>
               )}
             </AppText>
           )}
@@ -66,7 +60,8 @@ export function LiveTranscript({ recorder }: RecorderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 2, minHeight: 112 },
+  card: { flexGrow: 2, minHeight: 76 },
   content: { gap: spacing.xs, padding: spacing.lg },
   text: { lineHeight: 27 },
+  interimText: { color: colors.textSecondary },
 });
