@@ -1,5 +1,5 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -39,7 +39,10 @@ export function Overlay({
       isVisible={isVisible}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      // onModalHide precedes the native dismissal on iOS, and Android has no onDismiss.
+      onModalHide={() => Platform.OS === 'android' && onHidden?.()}
+      onDismiss={onHidden}
+      useNativeDriver
       animationIn={shouldSlide ? 'slideInUp' : 'fadeIn'}
       animationOut={shouldSlide ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={durations.normal}

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   Easing,
   ReduceMotion,
@@ -46,20 +46,23 @@ export function PageTurn({
     transform: [{ scaleX: 1 - progress.get() }],
   }));
 
+  // The outer view confines the 3D rotation. Without it, iOS sorts the page behind the background.
   return (
-    <Animated.View style={[styles.page, style, pageStyle]}>
-      {children}
-      {!isMotionReduced && (
-        <Animated.View
-          style={[StyleSheet.absoluteFill, styles.shadow, shadowStyle]}
-        />
-      )}
-    </Animated.View>
+    <View collapsable={false} style={style}>
+      <Animated.View style={[styles.page, pageStyle]}>
+        {children}
+        {!isMotionReduced && (
+          <Animated.View
+            style={[StyleSheet.absoluteFill, styles.shadow, shadowStyle]}
+          />
+        )}
+      </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { transformOrigin: 'left' },
+  page: { flexGrow: 1, flexShrink: 1, transformOrigin: 'left' },
   shadow: {
     backgroundColor: colors.backdrop,
     transformOrigin: 'right',

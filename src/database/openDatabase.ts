@@ -38,6 +38,8 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
     // The default rollback journal is kept: a write-ahead log would retain deleted text.
     await database.execute('PRAGMA foreign_keys = ON');
     await database.execute('PRAGMA secure_delete = ON');
+    // op-sqlite sets no temporary directory on Android, so VACUUM and large sorts would fail.
+    await database.execute('PRAGMA temp_store = MEMORY');
     await migrateDatabase(database);
     return database;
   } catch (error) {

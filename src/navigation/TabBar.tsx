@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import {
   AppText,
@@ -19,6 +19,9 @@ const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Insights: 'chart-timeline-variant-shimmer',
 };
 
+// iOS's home indicator leaves the top of its inset free. Android's buttons fill theirs.
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : spacing.lg;
+
 export function TabBar({
   state,
   navigation,
@@ -34,7 +37,7 @@ export function TabBar({
         role="tablist"
         style={[
           styles.bar,
-          { paddingBottom: Math.max(0, insets.bottom - spacing.lg) },
+          { paddingBottom: Math.max(0, insets.bottom - INSET_OVERLAP) },
         ]}
       >
         <GradientFill gradient="tabBar" />

@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 /** Each value is both the PostScript name (iOS) and the file name (Android). */
 export const fonts = {
@@ -21,9 +21,13 @@ function createVariant(
   maxScale = 2,
 ): TextVariant {
   const letterSpacing = fontFamily === fonts.display ? 1 : 0;
+  // iOS selects the face by fontStyle. Android would look for a file with an "_italic" suffix.
+  const fontStyle =
+    Platform.OS === 'ios' && fontFamily === fonts.italic ? 'italic' : undefined;
   return {
     style: {
       fontFamily,
+      fontStyle,
       fontSize,
       lineHeight,
       letterSpacing,

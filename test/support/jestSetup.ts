@@ -4,6 +4,8 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./ModalMock'));
+
 // react-native-modal uses InteractionManager. docs/building.md lists it as an upgrade blocker.
 const printWarning = console.warn;
 console.warn = (message, ...details) => {
