@@ -18,7 +18,6 @@ import {
 } from '../../../test/support/journal';
 import { listEntryRecordPage } from '../../database/backupRepository';
 import { readSettings } from '../../database/settingsRepository';
-import { ENTRY_TYPES } from '../../domain/entry/entry';
 import { LIMITS } from '../../domain/validation';
 import { updateSettings } from '../updateSettings';
 
@@ -144,9 +143,15 @@ describe('restoring into an empty journal', () => {
       { passphrase: 'Mórrígan’s 満月 lantern' },
     );
     const records = await listEntryRecordPage(context.database, null, 10);
-    expect(records.map(({ entry }) => entry.type)).toEqual(
-      ENTRY_TYPES.slice(0, 7),
-    );
+    expect(records.map(({ entry }) => entry.type)).toEqual([
+      'spell',
+      'ritual',
+      'dream',
+      'sigil',
+      'tarot',
+      'note',
+      'voice',
+    ]);
     const [spell, , , , tarot, , voice] = records;
     expect(spell).toMatchObject({
       entry: { title: 'Honey jar', linkedIds: [tarot.entry.id] },

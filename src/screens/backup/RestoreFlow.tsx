@@ -69,10 +69,11 @@ export function RestoreFlow({ onClose }: { onClose(): void }): ReactElement {
         taskName="restore"
         message={failure.message}
         action={
-          backup && RETRYABLE_CODES.includes(failure.code)
+          RETRYABLE_CODES.includes(failure.code)
             ? {
                 label: t('common.tryAgain'),
-                onPress: () => startRestore(backup, passphrase),
+                onPress: () =>
+                  backup ? startRestore(backup, passphrase) : chooseFile(),
               }
             : { label: t('backup.restore.chooseAnother'), onPress: chooseFile }
         }

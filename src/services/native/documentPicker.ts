@@ -38,7 +38,9 @@ async function deleteLocalCopies(): Promise<void> {
 async function deleteInboxCopies(): Promise<void> {
   for (const { name, path } of await readDir(TemporaryDirectoryPath)) {
     if (name.endsWith('-Inbox')) {
-      await unlink(path);
+      for (const copy of await readDir(path)) {
+        await unlink(copy.path);
+      }
     }
   }
 }
