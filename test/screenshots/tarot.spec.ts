@@ -48,6 +48,7 @@ test('captures a reading from the draw to its entry', async ({ preview }) => {
   await preview.pressButton(/^Outcome:/);
   await preview.captureScreenshot('tarot-entry-meaning');
   await preview.page.keyboard.press('Escape');
+  await expect(preview.getVisibleText('Previous')).toBeHidden();
   await preview.scrollToHeading('Notes');
   await preview.captureScreenshot('tarot-entry-end');
 });
@@ -70,4 +71,12 @@ test('captures a reading from a physical deck', async ({ preview }) => {
   await preview.captureScreenshot('tarot-manual-partial');
   await preview.scrollToHeading('Your cards');
   await preview.captureScreenshot('tarot-manual-rows');
+});
+
+test('captures a locked spread', async ({ preview }) => {
+  await preview.panel.getByLabel('Billing status').selectOption('notOwned');
+  await preview.openNewEditor('Tarot');
+  await preview.pressControl('radio', /^Horseshoe/);
+  await preview.pressButton('Back');
+  await preview.captureScreenshot('tarot-setup-locked');
 });

@@ -30,8 +30,10 @@ export function SpreadPicker({
   const windowWidth = useWindowDimensions().width;
 
   // A resumed draft can start on a spread that is beyond the edge of the screen.
-  function centerOption({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const x = layout.x + (layout.width - windowWidth) / 2;
+  function scrollToOption({
+    nativeEvent: { layout },
+  }: LayoutChangeEvent): void {
+    const x = layout.x + layout.width + spacing.xxxl - windowWidth;
     scrollRef.current?.scrollTo({ x: Math.max(0, x), animated: false });
   }
 
@@ -59,7 +61,7 @@ export function SpreadPicker({
               aria-checked={isSelected}
               accessibilityHint={formatCardCount(spreadId)}
               disabled={isDisabled}
-              onLayout={isSelected ? centerOption : undefined}
+              onLayout={isSelected ? scrollToOption : undefined}
               onPress={() => onChange(spreadId)}
             >
               <Card isHighlighted={isSelected} style={styles.option}>
