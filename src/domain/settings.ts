@@ -13,6 +13,8 @@ export interface Settings {
   /** Android reports "denied" before the first request, so the app records that request itself. */
   hasRequestedNotifications: boolean;
   lastBackupAt: string | null;
+  /** Entries deleted since the database was last compacted. */
+  uncompactedDeletionCount: number;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -24,4 +26,5 @@ export const DEFAULT_SETTINGS: Settings = {
   hemisphere: 'northern',
   hasRequestedNotifications: false,
   lastBackupAt: null,
+  uncompactedDeletionCount: 0,
 };

@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react';
 import { HemisphereContext, ToastHost } from '../components';
-import {
-  AppRuntimeContext,
-  useAppStore,
-  useServices,
-} from '../hooks/useAppRuntime';
-import { useLifecycleChange } from '../hooks/useLifecycleChange';
+import { AppRuntimeContext, useAppStore } from '../hooks/useAppRuntime';
+import { useMaintenance } from '../hooks/useMaintenance';
 import { useReminderSync } from '../hooks/useReminderSync';
 import { RestartRuntimeContext, useStartup } from '../hooks/useStartup';
 import { LockGate } from '../screens/lock/LockGate';
@@ -14,10 +10,9 @@ import type { Services } from '../services/Services';
 import { RootNavigator } from './RootNavigator';
 
 function OpenJournal(): ReactElement {
-  const { diagnostics } = useServices();
   const hemisphere = useAppStore('settings', settings => settings.hemisphere);
   useReminderSync();
-  useLifecycleChange(state => state === 'active' && diagnostics.flush());
+  useMaintenance();
   return (
     <HemisphereContext value={hemisphere}>
       <LockGate>

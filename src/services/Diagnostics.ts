@@ -7,6 +7,7 @@ export type FailedOperation =
   | 'render'
   | 'schedule'
   | 'deleteFile'
+  | 'compact'
   | 'startup'
   | 'record'
   | 'playback'

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { RowGroup, Section } from '../../components';
 import { useAppStore } from '../../hooks/useAppRuntime';
 import { useNow } from '../../hooks/useNow';
-import { usePremiumAccess } from '../../hooks/usePremiumAccess';
 import { t } from '../../i18n';
 import { useDateFormatter } from '../../i18n/dateFormatter';
 import { useStackNavigation } from '../shared/useStackNavigation';
@@ -13,7 +12,7 @@ import { SettingRow } from './SettingRow';
 export function JournalSection(): ReactElement {
   const navigation = useStackNavigation();
   const lastBackupAt = useAppStore('settings', state => state.lastBackupAt);
-  const hasPremiumAccess = usePremiumAccess();
+  const billingStatus = useAppStore('premium', state => state.billingStatus);
   const { formatRecentDate } = useDateFormatter();
   const now = useNow();
   return (
@@ -33,7 +32,9 @@ export function JournalSection(): ReactElement {
         <SettingRow
           icon="star-four-points-outline"
           title={t('settings.premium.title')}
-          value={t(`settings.premium.${hasPremiumAccess ? 'open' : 'offer'}`)}
+          value={
+            billingStatus ? t(`settings.premium.${billingStatus}`) : undefined
+          }
           onPress={() => navigation.navigate('Premium')}
         />
       </RowGroup>
