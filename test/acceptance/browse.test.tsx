@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { failStatements } from '../support/journal';
+import { addReview, failStatements } from '../support/journal';
 import {
   chooseEntryAction,
   pressButton,
   pressControl,
 } from '../support/renderApp';
 import {
+  addFiveEntries,
+  addSpell,
   listVisibleTitles,
   openBrowse,
   pickDate,
@@ -112,6 +114,43 @@ describe('filters', () => {
     await chooseFilters('Spell', 'New Moon');
     await pressButton('Clear filters');
     expect(listVisibleTitles()).toEqual(ACTIVE_TITLES);
+  });
+});
+
+describe('opening from Insights', () => {
+  /** Leaves Browse on the calendar with a search, which the preset must replace. */
+  async function openInsights() {
+    await openBrowse(async context => {
+      await addFiveEntries(context);
+      const { entry } = await addSpell(context, 'Moon water', 'ROSEMARY', {
+        occurredAt: '2026-12-24T10:00:00Z',
+      });
+      for (const outcome of [3, 4, 5]) {
+        await addReview(context, entry.id, { outcome });
+      }
+    });
+    await pressControl('radio', 'Calendar');
+    await typeSearchText('hare');
+    await pressControl('tab', 'Insights');
+  }
+
+  it('shows the spells of a phase', async () => {
+    await openInsights();
+    await pressButton(/^Full Moon/);
+    expect(listVisibleTitles()).toEqual(['Moon water']);
+  });
+
+  it('shows the spells with exactly that ingredient', async () => {
+    await openInsights();
+    await pressButton(/^Rosemary/i);
+    expect(listVisibleTitles()).toEqual(['Moon water']);
+  });
+
+  it('leads to the archived spells that Insights counted', async () => {
+    await openInsights();
+    await pressButton(/^Rosemary/i);
+    await pressButton('See 1 match in the archive');
+    expect(listVisibleTitles()).toEqual(['Old ward']);
   });
 });
 

@@ -1,16 +1,31 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { IconButton, Screen } from '../../components';
+import type { BrowseCounts } from '../../database/browseRepository';
+import type { EntryStatus } from '../../domain/browseCriteria';
 import { getDeviceDate } from '../../domain/calendarDate';
 import { useAppStore } from '../../hooks/useAppRuntime';
 import { t } from '../../i18n';
 import type { BrowsePreset, TabScreenProps } from '../../navigation/routes';
 import type { BrowseActions } from '../../store/browseStore';
 import { NewEntryButton } from '../shared/NewEntryButton';
-import { formatCounts, isJournalEmpty } from './entryCounts';
 import { EntryList } from './EntryList';
 import { FilterSheet } from './filters/FilterSheet';
 import { SearchBar } from './SearchBar';
 import { useBrowseResults } from './useBrowseResults';
+
+/** For example "128 entries" or "2 of 6 archived entries". */
+function formatCounts(
+  { total, matching }: BrowseCounts,
+  status: EntryStatus,
+): string {
+  const totalText = t(`browse.count.${status}`, { count: total[status] });
+  return matching
+    ? t('browse.count.matching', {
+        matchCount: matching[status],
+        total: totalText,
+      })
+    : totalText;
+}
 
 function applyPreset(preset: BrowsePreset, actions: BrowseActions): void {
   switch (preset.kind) {
@@ -46,14 +61,6 @@ export function BrowseScreen({
       navigation.setParams({ preset: undefined });
     }
   }, [preset, actions, navigation]);
-
-  // The search text and tag chips repeat the user's words, so they must not outlast "Delete all data".
-  const isEmpty = counts !== undefined && isJournalEmpty(counts);
-  useEffect(() => {
-    if (isEmpty) {
-      actions.clearSearchAndFilters();
-    }
-  }, [isEmpty, actions]);
 
   const isAnotherDaySelected =
     view === 'calendar' && selectedDate !== getDeviceDate(now);

@@ -17,7 +17,6 @@ import { useAppStore } from '../../hooks/useAppRuntime';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { useStackNavigation } from '../shared/useStackNavigation';
-import { isJournalEmpty } from './entryCounts';
 import type { BrowseResults } from './useBrowseResults';
 
 function NoEntries({
@@ -31,7 +30,7 @@ function NoEntries({
   const actions = useAppStore('browse', state => state.actions);
 
   function getContent(): ComponentProps<typeof EmptyState> {
-    if (isJournalEmpty(counts)) {
+    if (counts.total.active + counts.total.archived === 0) {
       return {
         message: t('browse.empty.journal'),
         action: {

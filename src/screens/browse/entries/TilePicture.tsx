@@ -54,7 +54,7 @@ function Illustration({
     case 'sigil':
       return <SigilGlyph strokes={entry.details.strokes} size={96} />;
     case 'tarot':
-      return <TarotThumbnail cards={entry.details.cards} height={88} />;
+      return <TarotThumbnail cards={entry.details.cards} height={84} />;
     case 'ritual':
       return typeIcon;
     case 'voice':

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Button, Chip, ChipRow } from '../../../components';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button, Chip } from '../../../components';
 import {
   EMPTY_FILTERS,
   type BrowseFilters,
@@ -10,6 +11,7 @@ import {
   useDateFormatter,
   type DateFormatter,
 } from '../../../i18n/dateFormatter';
+import { spacing } from '../../../theme';
 import { DATE_BOUNDS, formatDateBound } from './dateBounds';
 import { toggleValue } from './filterOptions';
 
@@ -61,24 +63,41 @@ export function FilterChips(): ReactElement | null {
     return null;
   }
   return (
-    <ChipRow>
-      {chips.map(({ label, removal }, index) => (
-        <Chip
-          key={index}
-          isSelected
-          role="button"
-          label={label}
-          aria-label={t('common.removeItem', { name: label })}
-          trailingIcon="close"
-          onPress={() => updateFilters(removal)}
-        />
-      ))}
+    <View style={styles.row}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        {chips.map(({ label, removal }, index) => (
+          <Chip
+            key={index}
+            isSelected
+            role="button"
+            label={label}
+            aria-label={t('common.removeItem', { name: label })}
+            trailingIcon="close"
+            onPress={() => updateFilters(removal)}
+          />
+        ))}
+      </ScrollView>
       <Button
         variant="text"
         label={t('browse.filters.clear')}
         aria-label={t('browse.filters.clearLabel')}
         onPress={() => updateFilters(EMPTY_FILTERS)}
       />
-    </ChipRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The chips scroll to the edge of the screen, and Clear stays in view.
+  row: {
+    flexDirection: 'row',
+    marginLeft: -spacing.gutter,
+    marginRight: -spacing.md,
+  },
+  chips: { gap: spacing.sm, paddingLeft: spacing.gutter },
+});
