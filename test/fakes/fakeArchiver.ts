@@ -23,7 +23,10 @@ export function encodeBase64(bytes: Uint8Array): string {
 }
 
 function decodeBase64(text: string): Uint8Array {
-  return Uint8Array.from(atob(text), character => character.charCodeAt(0));
+  const binary = atob(text);
+  return new Uint8Array(binary.length).map((_, index) =>
+    binary.charCodeAt(index),
+  );
 }
 
 /** Inverts the middle byte of an archive. */

@@ -1,17 +1,15 @@
+import { readFileSync } from 'node:fs';
+import {
+  openBackupScreen,
+  PASSPHRASE,
+  saveSampleBackup,
+  submitNewPassphrase,
+  submitPassphrase,
+} from '../support/backupPreview';
 import { expect, test } from '../support/preview';
 
-const PASSPHRASE = 'rowan salt lantern moth';
-
-async function openBackup(preview) {
-  await preview.pressButton('Settings');
-  await preview.pressButton(/^Back up or restore/);
-}
-
-async function submitNewPassphrase(preview) {
-  await preview.typeText('Passphrase', PASSPHRASE);
-  await preview.typeText('Repeat passphrase', PASSPHRASE);
-  await preview.pressButton('Seal and save');
-}
+const LONG_FILE_NAME =
+  'Evenfall-2027-01-18 (copy from the old phone before the repair shop wiped it) (2).zip';
 
 function selectPanelOption(preview, label, option) {
   return preview.panel.getByLabel(label).selectOption(option);
@@ -20,6 +18,17 @@ function selectPanelOption(preview, label, option) {
 async function captureState(preview, text, name) {
   await expect(preview.getVisibleText(text)).toBeVisible();
   await preview.captureScreenshot(name);
+}
+
+async function copySelectedFile(preview, name) {
+  const download = preview.page.waitForEvent('download');
+  await preview.pressPanelButton('Download');
+  await preview.panel.getByLabel('Add a file').setInputFiles({
+    name,
+    mimeType: 'application/zip',
+    buffer: readFileSync(await (await download).path()),
+  });
+  await expect(preview.panel.getByLabel('File to open')).toHaveValue(name);
 }
 
 test('captures making a backup', async ({ preview }) => {
@@ -64,33 +73,27 @@ test('captures making a backup', async ({ preview }) => {
 });
 
 test('captures a restore on an erased phone', async ({ preview }) => {
-  await preview.loadSampleYear();
-  await openBackup(preview);
-  await preview.pressButton('Create a backup');
-  await submitNewPassphrase(preview);
-  await preview.pressButton('Done');
+  await saveSampleBackup(preview);
   await preview.pressPanelButton('Erase phone');
   await expect(preview.getVisibleText(/grimoire is empty/)).toBeVisible();
 
-  await openBackup(preview);
-  await captureState(preview, /nothing to back up/, 'backup-empty');
+  await openBackupScreen(preview);
+  await captureState(preview, 'Nothing here yet', 'backup-empty');
   await preview.pressButton('Restore a backup');
   await preview.captureScreenshot('restore-choose');
   await preview.pressPanelButton('Add a damaged copy');
   await preview.pressButton('Choose backup file');
-  await preview.typeText('Passphrase', PASSPHRASE);
-  await preview.pressButton('Restore journal');
+  await submitPassphrase(preview);
   await captureState(preview, /is damaged/, 'restore-damaged');
 
   await selectPanelOption(preview, 'File to open', 'Evenfall-2027-01-18.zip');
+  await copySelectedFile(preview, LONG_FILE_NAME);
   await preview.pressButton('Choose another file');
-  await preview.typeText('Passphrase', 'Rowan salt lantern moth');
-  await preview.pressButton('Restore journal');
+  await submitPassphrase(preview, 'Rowan salt lantern moth');
   await captureState(preview, /doesn’t open/, 'restore-wrong-passphrase');
 
   await selectPanelOption(preview, 'Backup speed', 'slow');
-  await preview.typeText('Passphrase', PASSPHRASE);
-  await preview.pressButton('Restore journal');
+  await submitPassphrase(preview);
   await preview.pressButton('Stop');
   await captureState(preview, /Stop now/, 'restore-confirm-stop');
   await selectPanelOption(preview, 'Backup speed', 'normal');

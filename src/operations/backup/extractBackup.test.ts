@@ -50,6 +50,9 @@ describe('an unusable archive', () => {
       passphrase: 'Rowan salt lantern moth',
     }));
 
+  it('is refused for a blank passphrase', () =>
+    expectRefusal(validArchive, 'wrongPassphrase', { passphrase: ' ' }));
+
   it('is refused when it is not a ZIP file', () =>
     expectRefusal(btoa('%PDF-1.7 a document of another kind'), 'notZip'));
 

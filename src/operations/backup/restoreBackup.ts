@@ -1,9 +1,13 @@
 import { listScheduledFollowUps } from '../../database/followUpRepository';
-import { normalizePassphrase } from '../../domain/passphrase';
+import {
+  getPassphraseIssue,
+  normalizePassphrase,
+} from '../../domain/passphrase';
 import { deleteAudioFiles } from '../deleteAudioFiles';
 import { requestFirstPermission } from '../notificationPermission';
 import { commitJournalWrite, type OperationContext } from '../OperationContext';
 import { reconcileFollowUps } from '../reconcileFollowUps';
+import { BackupError } from './BackupError';
 import { reportProgress, runBackupTask, type TaskOptions } from './backupTask';
 import { extractBackup } from './extractBackup';
 import { getChunkFileName, parseChunk } from './format/chunk';
@@ -20,6 +24,16 @@ import { getPlaintextPath } from './temporaryFiles';
 export interface RestoreSummary {
   backupCreatedAt: string;
   entryCounts: Record<ImportOutcome, number>;
+}
+
+/** A ZIP library can report a password that it cannot use as a damaged archive, so it is refused here. */
+function convertToPassword(passphrase: string): string {
+  const issue = getPassphraseIssue(passphrase);
+  // The minimum length applies to new backups only.
+  if (issue !== null && issue !== 'tooShort') {
+    throw new BackupError('wrongPassphrase', `passphrase is invalid: ${issue}`);
+  }
+  return normalizePassphrase(passphrase);
 }
 
 function commitChunks(
@@ -76,7 +90,7 @@ export function restoreBackup(
     const { manifest, audioFiles } = await extractBackup(
       context.services,
       archivePath,
-      normalizePassphrase(passphrase),
+      convertToPassword(passphrase),
       options,
     );
 

@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingTop: spacing.md,
+    paddingTop: spacing.xl,
   },
   percent: { marginTop: spacing.lg },
   spinner: { width: 22 },

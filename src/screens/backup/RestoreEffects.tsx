@@ -3,9 +3,9 @@ import { ListRow, RowGroup, Section } from '../../components';
 import { t } from '../../i18n';
 
 const EFFECTS = [
+  { name: 'returns', icon: 'delete-restore' },
   { name: 'keeps', icon: 'shield-check-outline' },
   { name: 'newer', icon: 'update' },
-  { name: 'returns', icon: 'delete-restore' },
 ] as const;
 
 export function RestoreEffects(): ReactElement {
