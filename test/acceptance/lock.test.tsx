@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInHour } from 'date-fns/constants';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Keyboard } from 'react-native';
 import { failStatements } from '../support/journal';
 import {
   actAndSettle,
@@ -146,8 +146,19 @@ describe('return from the background', () => {
 
   it('dismisses the keyboard', async () => {
     const services = await renderUnlockedApp();
-    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
     await leaveAndReturn(services);
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  it('dismisses a keyboard that opens under the lock', async () => {
+    await leaveAndReturn(await renderUnlockedApp());
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+    await actAndSettle(() =>
+      DeviceEventEmitter.emit('keyboardDidShow', {
+        endCoordinates: { height: 300 },
+      }),
+    );
     expect(dismissKeyboard).toHaveBeenCalled();
   });
 

@@ -24,6 +24,14 @@ export function LockScreen(): ReactElement {
 
   useEffect(() => {
     Keyboard.dismiss();
+    // A hidden screen can still focus an input, as when a picker's result arrives.
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      Keyboard.dismiss(),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       handleBackPress,
