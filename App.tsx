@@ -28,7 +28,8 @@ export function App({ services }: { services: Services }): ReactElement {
       <StatusBar barStyle="light-content" />
       <SafeAreaProvider>
         <ErrorBoundary onError={() => recordFailure({ services }, 'render')}>
-          <KeyboardProvider>
+          {/* Preloading can flash the iOS keyboard at launch. */}
+          <KeyboardProvider preload={false}>
             <DateFormatterContext value={dateFormatter}>
               <PressFeedbackContext value={playPressFeedback}>
                 <JournalRoot services={services} />

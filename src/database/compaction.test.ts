@@ -7,7 +7,7 @@ import {
 } from '../../test/support/journal';
 import { deleteAllData } from '../operations/deleteAllData';
 import { deleteEntry } from '../operations/deleteEntry';
-import { compactDatabase, prepareCompaction } from './compaction';
+import { compactDatabase } from './compaction';
 import { readSettings } from './settingsRepository';
 
 const NOTE_COUNT = 150;
@@ -21,7 +21,6 @@ const SPELL_WORDS = [
 
 async function openJournal() {
   const context = await openTestJournal();
-  await prepareCompaction(context.database);
   return context;
 }
 

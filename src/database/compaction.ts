@@ -3,20 +3,8 @@ import { readSettings } from './settingsRepository';
 
 const COUNT_KEY = 'uncompactedDeletionCount';
 
-/** Makes this connection count each deleted entry, in the transaction that deletes it. */
-export async function prepareCompaction(database: Database): Promise<void> {
-  // VACUUM would otherwise copy the journal to a file outside the private directory.
-  await database.execute('PRAGMA temp_store = MEMORY');
-  await database.execute(
-    `CREATE TEMP TRIGGER IF NOT EXISTS count_deletion AFTER DELETE ON main.entries BEGIN
-       INSERT INTO settings VALUES ('${COUNT_KEY}', 1)
-       ON CONFLICT (key) DO UPDATE SET value = value + 1;
-     END`,
-  );
-}
-
 /**
- * Rewrites the search index and the file if an entry was deleted since the last run.
+ * Rewrites the search index and the file if an entry, review or audio note was deleted since the last run.
  * Secure delete erases a row but misses two kinds of copy: a word that FTS5 uses as a
  * page key, and a cell left in a page's unused space when SQLite rebalanced a b-tree.
  * The cost grows with the journal, so call this while no screen is waiting.

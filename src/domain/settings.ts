@@ -13,7 +13,7 @@ export interface Settings {
   /** Android reports "denied" before the first request, so the app records that request itself. */
   hasRequestedNotifications: boolean;
   lastBackupAt: string | null;
-  /** Entries deleted since the database was last compacted. */
+  /** Records deleted since the database was last compacted. */
   uncompactedDeletionCount: number;
 }
 

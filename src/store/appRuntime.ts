@@ -1,4 +1,3 @@
-import { prepareCompaction } from '../database/compaction';
 import { openDatabase } from '../database/openDatabase';
 import { readSettings } from '../database/settingsRepository';
 import {
@@ -35,7 +34,6 @@ export async function createAppRuntime(
   services: Services,
 ): Promise<AppRuntime> {
   const database = await openDatabase(await services.openSqlDriver());
-  await prepareCompaction(database);
   const context = createOperationContext(database, services);
   const settings = await readSettings(database);
   const stores: Stores = {

@@ -12,4 +12,12 @@ export const LOCAL_STATE_SCHEMA = [
 
   // value is JSON. A missing key has its default value.
   'CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT',
+
+  // compactDatabase reads this count.
+  ...['entries', 'reviews', 'audio_notes'].map(
+    table => `CREATE TRIGGER count_deleted_${table} AFTER DELETE ON ${table} BEGIN
+      INSERT INTO settings VALUES ('uncompactedDeletionCount', 1)
+      ON CONFLICT (key) DO UPDATE SET value = value + 1;
+    END`,
+  ),
 ];
