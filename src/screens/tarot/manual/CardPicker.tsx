@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import {
+  Button,
   Chip,
   ChoiceChips,
   Divider,
@@ -51,6 +52,7 @@ interface CardPickerProps {
   /** Called when the card already at `position` changes orientation. */
   onChange(card: DrawnCard): void;
   onPick(card: DrawnCard): void;
+  onRemove(): void;
 }
 
 /** Chooses the card and orientation of one position. Cards at other positions are disabled. */
@@ -60,6 +62,7 @@ export function CardPicker({
   position,
   onChange,
   onPick,
+  onRemove,
 }: CardPickerProps): ReactElement {
   const currentCard = findCardAt(cards, position);
   const [searchText, setSearchText] = useState('');
@@ -126,6 +129,16 @@ export function CardPicker({
         }
         ListEmptyComponent={<EmptyState message={t('tarot.picker.noMatch')} />}
       />
+      {/* During a search the keyboard leaves little room for results. */}
+      {currentCard && !isSearching && (
+        <Button
+          variant="text"
+          label={t('common.removeItem', {
+            name: TAROT_CARDS[currentCard.cardId].name,
+          })}
+          onPress={onRemove}
+        />
+      )}
     </>
   );
 }

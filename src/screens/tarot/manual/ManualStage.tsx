@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Button, RowGroup, Section, Sheet } from '../../../components';
 import { SPREADS } from '../../../data/spreads';
-import { TAROT_CARDS } from '../../../data/tarotCards';
 import {
   findCardAt,
   listEmptyPositions,
@@ -41,7 +40,6 @@ export function ManualStage({
   const [pickerPosition, setPickerPosition] = useState(0);
   const spread = SPREADS[spreadId];
   const nextPosition = listEmptyPositions(spreadId, cards).at(0);
-  const pickerCard = findCardAt(cards, pickerPosition);
 
   function openPicker(position: number): void {
     setPickerPosition(position);
@@ -107,18 +105,6 @@ export function ManualStage({
         title={formatPosition(spreadId, pickerPosition)}
         subtitle={spread.positionHints[pickerPosition]}
         onClose={() => setIsPickerVisible(false)}
-        footer={
-          isPickerVisible &&
-          pickerCard && (
-            <Button
-              variant="text"
-              label={t('common.removeItem', {
-                name: TAROT_CARDS[pickerCard.cardId].name,
-              })}
-              onPress={() => closePicker(removeCardAt(cards, pickerPosition))}
-            />
-          )
-        }
       >
         <CardPicker
           key={pickerPosition}
@@ -126,6 +112,7 @@ export function ManualStage({
           cards={cards}
           position={pickerPosition}
           onChange={updateCard}
+          onRemove={() => closePicker(removeCardAt(cards, pickerPosition))}
           onPick={card => closePicker(placeCard(cards, card))}
         />
       </Sheet>
