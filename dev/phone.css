@@ -41,6 +41,12 @@ textarea {
   field-sizing: content;
 }
 
+/* A phone keeps the layout of a covered screen. The web stack removes it, and FlashList then measures every row as 0. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .date-picker {
   padding: 14px;
   border: 1px solid #39446b;

@@ -1,7 +1,14 @@
+import { Dimensions } from 'react-native';
 import { typography } from '../src/theme';
 
 /** Imitates the phone's text size setting, which react-native-web ignores. Each variant keeps its `maxScale`. */
 export function applyTextScale(textScale: number): void {
+  const reportFontScale = (): void => {
+    Dimensions.get('window').fontScale = textScale;
+  };
+  reportFontScale();
+  Dimensions.addEventListener('change', reportFontScale);
+
   const variants = Object.values(typography);
   new MutationObserver(() => {
     for (const element of document.querySelectorAll<HTMLElement>(

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { t } from '../i18n';
-import { colors, radii, spacing } from '../theme';
+import { colors, radii, spacing, typography } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { PlainInput } from './TextField';
@@ -34,6 +34,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={typography.fixedLarge.maxScale}
         style={styles.input}
       />
       {value !== '' && (
@@ -62,5 +63,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.input,
   },
   focused: { borderColor: colors.accent },
-  input: { flex: 1 },
+  input: { flex: 1, fontSize: typography.fixedLarge.style.fontSize },
 });

@@ -2,13 +2,7 @@ import { expect, test } from '../support/preview';
 
 const ENTRY_LABEL = /, \d+ \w+ \d{4}, /;
 
-// A phone keeps the layout of a covered screen. The web stack removes it, and FlashList then measures every row as 0.
-const COVERED_SCREEN_CSS =
-  '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }';
-
 async function openList(preview) {
-  const [phoneFrame] = preview.page.mainFrame().childFrames();
-  await phoneFrame.addStyleTag({ content: COVERED_SCREEN_CSS });
   await preview.loadSampleYear();
   await preview.pressControl('tab', 'Browse');
   await preview.pressControl('radio', 'List');
