@@ -85,6 +85,19 @@ describe('acceptance check 11: three reviewed spells in different phases', () =>
   });
 });
 
+describe('opening Browse', () => {
+  it.each([
+    [/^Full Moon:/, 'Moon water'],
+    [/^Salt:/, 'Cord cutting'],
+  ])('from the row %s shows only "%s"', async (rowName, expectedTitle) => {
+    await addThreeSpells();
+    await openInsights();
+    await pressButton(rowName);
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    expect(screen.queryByText('Seed wish')).toBeNull();
+  });
+});
+
 describe('the three-review threshold', () => {
   it('shows the message and the progress with two reviews', async () => {
     await addReviewedSpell(context, CAST_TIMES.full, [4, 5]);

@@ -1,5 +1,5 @@
 import { setTimeZone } from '../../../test/support/timeZone';
-import { computeTrend, listPeriods, selectTimelineUnit } from './timeline';
+import { classifyTrend, listPeriods, selectTimelineUnit } from './timeline';
 
 describe('selectTimelineUnit', () => {
   it.each([
@@ -56,7 +56,7 @@ describe.each(['UTC', 'Pacific/Auckland', 'America/Los_Angeles'])(
   },
 );
 
-describe('computeTrend', () => {
+describe('classifyTrend', () => {
   it.each([
     [[4], 'single'],
     [[3, 4, 4, 3], 'steady'],
@@ -64,14 +64,12 @@ describe('computeTrend', () => {
     [[5, 3, 2], 'falling'],
   ])('classifies the outcomes %j as %s', (outcomes, expected) => {
     const points = outcomes.map(sum => ({ count: 1, sum }));
-    expect(computeTrend(points).kind).toBe(expected);
+    expect(classifyTrend(points)).toBe(expected);
   });
 
   it('weights each point by its review count', () => {
     const typicalPoint = { count: 20, sum: 60 };
     const outlier = { count: 1, sum: 0 };
-    expect(computeTrend([typicalPoint, typicalPoint, outlier]).kind).toBe(
-      'steady',
-    );
+    expect(classifyTrend([typicalPoint, typicalPoint, outlier])).toBe('steady');
   });
 });

@@ -80,28 +80,26 @@ function getPeriod(localDate: string, unit: TimelineUnit): Period {
 export function listPeriods(range: Period, unit: TimelineUnit): Period[] {
   let period = getPeriod(range.firstDate, unit);
   const periods = [period];
-  while (period.lastDate < range.lastDate) {
+  while (Date.parse(period.lastDate) < Date.parse(range.lastDate)) {
     period = getPeriod(addLocalDays(period.lastDate, 1), unit);
     periods.push(period);
   }
   return periods;
 }
 
-export type Trend =
-  | { kind: 'single' | 'steady'; overall: RatingTotal }
-  | { kind: 'rising' | 'falling'; earlier: RatingTotal; later: RatingTotal };
+export type Trend = 'single' | 'steady' | 'rising' | 'falling';
 
 /** Compares the later half of `points`, with the middle point of an odd count, to the earlier half. */
-export function computeTrend(points: RatingTotal[]): Trend {
-  const overall = sumTotals(points);
+export function classifyTrend(points: RatingTotal[]): Trend {
   if (points.length === 1) {
-    return { kind: 'single', overall };
+    return 'single';
   }
   const middleIndex = Math.floor(points.length / 2);
-  const earlier = sumTotals(points.slice(0, middleIndex));
-  const later = sumTotals(points.slice(middleIndex));
-  const difference = computeMean(later) - computeMean(earlier);
-  return Math.abs(difference) < MIN_TREND_DIFFERENCE
-    ? { kind: 'steady', overall }
-    : { kind: difference > 0 ? 'rising' : 'falling', earlier, later };
+  const difference =
+    computeMean(sumTotals(points.slice(middleIndex))) -
+    computeMean(sumTotals(points.slice(0, middleIndex)));
+  if (Math.abs(difference) < MIN_TREND_DIFFERENCE) {
+    return 'steady';
+  }
+  return difference > 0 ? 'rising' : 'falling';
 }

@@ -49,19 +49,21 @@ export function BarRow({
           <AppText variant="label" style={styles.label}>
             {label}
           </AppText>
-          <AppText variant={isEmphasized ? 'labelStrong' : 'label'}>
-            {valueText}
-          </AppText>
-          {sampleText ? (
-            <AppText
-              variant="caption"
-              color="textSecondary"
-              align="right"
-              style={styles.sample}
-            >
-              ({sampleText})
+          <View style={styles.values}>
+            <AppText variant={isEmphasized ? 'labelStrong' : 'label'}>
+              {valueText}
             </AppText>
-          ) : null}
+            {sampleText ? (
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                align="right"
+                style={styles.sample}
+              >
+                ({sampleText})
+              </AppText>
+            ) : null}
+          </View>
         </View>
         <Svg width="100%" height={BAR_HEIGHT}>
           <Rect {...BAR_SHAPE} width="100%" fill={colors.border} />
@@ -89,8 +91,15 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   content: { flex: 1, gap: 2, paddingBottom: spacing.xs },
-  texts: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
-  label: { flex: 1 },
+  // With large text on a narrow screen, the values wrap below the label.
+  texts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  label: { flex: 1, minWidth: '50%' },
+  values: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   sample: { minWidth: spacing.xl },
   chevron: { marginHorizontal: -spacing.xs },
 });

@@ -2,14 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton } from '../../components';
 import { sumTotals } from '../../domain/insights/rating';
-import type { Timeline } from '../../domain/insights/timeline';
+import { classifyTrend, type Timeline } from '../../domain/insights/timeline';
 import { t } from '../../i18n';
 import { useDateFormatter } from '../../i18n/dateFormatter';
 import { colors, radii, spacing } from '../../theme';
 import { ChartCard } from './ChartCard';
-import { formatRating } from './insightsText';
+import { formatMean, formatRating } from './insightsText';
 import { TimelineChart } from './TimelineChart';
-import { formatPeriod, summarizeTrend } from './timelineText';
+import { formatPeriod } from './timelineText';
 
 export function TimelineCard({
   timeline,
@@ -26,6 +26,7 @@ export function TimelineCard({
 
   const { points } = timeline;
   const unit = t(`insights.timeline.unit.${timeline.unit}`);
+  const total = sumTotals(points);
   const lastIndex = points.length - 1;
   const matchIndex = points.findIndex(
     ({ firstDate }) => firstDate === selectedDate,
@@ -39,10 +40,12 @@ export function TimelineCard({
   return (
     <ChartCard
       title={title}
-      summary={summarizeTrend(timeline)}
+      summary={t(`insights.timeline.${classifyTrend(points)}`, {
+        mean: formatMean(total),
+      })}
       note={t('insights.timeline.note', {
         unit,
-        reviews: t('insights.reviews', { count: sumTotals(points).count }),
+        reviews: t('insights.reviews', { count: total.count }),
       })}
     >
       <TimelineChart

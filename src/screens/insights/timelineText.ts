@@ -1,13 +1,11 @@
-import type { RatingTotal } from '../../domain/insights/rating';
-import {
-  computeTrend,
-  type Period,
-  type Timeline,
-  type TimelineUnit,
+import type {
+  Period,
+  Timeline,
+  TimelineUnit,
 } from '../../domain/insights/timeline';
 import { t } from '../../i18n';
 import type { DateFormatter, DateStyle } from '../../i18n/dateFormatter';
-import { formatMean, formatRating } from './insightsText';
+import { formatRating } from './insightsText';
 
 const DATE_STYLES: Record<
   TimelineUnit,
@@ -64,23 +62,4 @@ export function describeTimeline(
       }),
     )
     .join('. ');
-}
-
-function formatMeanWithSample(total: RatingTotal): string {
-  return t('insights.meanWithSample', {
-    mean: formatMean(total),
-    sample: t('insights.reviews', { count: total.count }),
-  });
-}
-
-export function summarizeTrend({ points }: Timeline): string {
-  const trend = computeTrend(points);
-  return 'overall' in trend
-    ? t(`insights.timeline.${trend.kind}`, {
-        overall: formatMean(trend.overall),
-      })
-    : t(`insights.timeline.${trend.kind}`, {
-        earlier: formatMeanWithSample(trend.earlier),
-        later: formatMeanWithSample(trend.later),
-      });
 }

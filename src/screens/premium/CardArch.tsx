@@ -1,66 +1,51 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import magicianImage from '../../assets/tarot/01-the-magician.webp';
-import priestessImage from '../../assets/tarot/02-the-high-priestess.webp';
-import empressImage from '../../assets/tarot/03-the-empress.webp';
-import starImage from '../../assets/tarot/17-the-star.webp';
-import moonImage from '../../assets/tarot/18-the-moon.webp';
-import sunImage from '../../assets/tarot/19-the-sun.webp';
-import worldImage from '../../assets/tarot/21-the-world.webp';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Emblem } from '../../components';
-import { colors } from '../../theme';
+import {
+  CARD_HEIGHT_RATIO,
+  TarotCardFace,
+} from '../../components/TarotCardFace';
 
-const CARD_IMAGES = [
-  magicianImage,
-  priestessImage,
-  starImage,
-  moonImage,
-  sunImage,
-  worldImage,
-  empressImage,
-];
-const CARD_WIDTH = 42;
-const CARD_HEIGHT = 72;
-const CARD_STEP_DEGREES = 30;
-const ARCH_RADIUS = 104;
-const EMBLEM_SIZE = 112;
+// The Magician, High Priestess, Star, Moon, Sun, World and Empress.
+const CARD_IDS = [1, 2, 17, 18, 19, 21, 3];
+const CARD_STEP_DEGREES = 180 / (CARD_IDS.length - 1);
+// A smaller arch on a short screen leaves room for the benefits.
+const SHORT_WINDOW_HEIGHT = 700;
+const ARCH_RADII = { short: 56, regular: 104 };
 
 /** Decorative: seven cards in a half circle around the emblem. */
 export function CardArch(): ReactElement {
+  const { height } = useWindowDimensions();
+  const radius = ARCH_RADII[height < SHORT_WINDOW_HEIGHT ? 'short' : 'regular'];
+  const cardWidth = radius * 0.4;
+  const emblemSize = radius * 1.08;
+  // Each card starts centred on the emblem, then rotates and moves outward.
+  const paddingTop = radius + (cardWidth * CARD_HEIGHT_RATIO - emblemSize) / 2;
   return (
-    <View aria-hidden style={styles.arch}>
-      {CARD_IMAGES.map((image, index) => (
-        <Image
-          key={index}
-          source={image}
+    <View aria-hidden style={[styles.arch, { paddingTop }]}>
+      {CARD_IDS.map((cardId, index) => (
+        <View
+          key={cardId}
           style={[
             styles.card,
             {
+              top: radius,
               transform: [
                 { rotate: `${index * CARD_STEP_DEGREES - 90}deg` },
-                { translateY: -ARCH_RADIUS },
+                { translateY: -radius },
               ],
             },
           ]}
-        />
+        >
+          <TarotCardFace cardId={cardId} width={cardWidth} />
+        </View>
       ))}
-      <Emblem size={EMBLEM_SIZE} />
+      <Emblem size={emblemSize} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  arch: {
-    alignItems: 'center',
-    paddingTop: ARCH_RADIUS + (CARD_HEIGHT - EMBLEM_SIZE) / 2,
-  },
-  card: {
-    position: 'absolute',
-    top: ARCH_RADIUS,
-    width: CARD_WIDTH,
-    height: CARD_HEIGHT,
-    borderWidth: 1,
-    borderColor: colors.accent,
-    borderRadius: 4,
-  },
+  arch: { alignItems: 'center' },
+  card: { position: 'absolute' },
 });
