@@ -39,3 +39,30 @@ export const ritualDefinition: DetailsDefinition<RitualDetails> = {
     details.sabbat ?? '',
   ],
 };
+
+export function countDoneSteps(steps: RitualStep[]): number {
+  return steps.filter(step => step.done).length;
+}
+
+export function setStepDone(
+  details: RitualDetails,
+  stepId: string,
+  done: boolean,
+): RitualDetails {
+  return {
+    ...details,
+    steps: details.steps.map(step =>
+      step.id === stepId ? { ...step, done } : step,
+    ),
+  };
+}
+
+export function moveStep(
+  steps: RitualStep[],
+  fromIndex: number,
+  toIndex: number,
+): RitualStep[] {
+  const reorderedSteps = steps.filter((_, index) => index !== fromIndex);
+  reorderedSteps.splice(toIndex, 0, steps[fromIndex]);
+  return reorderedSteps;
+}
