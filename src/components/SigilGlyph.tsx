@@ -2,8 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import type { SigilStroke } from '../domain/entry/sigil';
-import { colors } from '../theme';
-import { createStrokePath, SIGIL_VIEW_BOX, SIGIL_VIEW_SIZE } from './sigilPath';
+import {
+  createStrokePath,
+  SIGIL_STROKE_PROPS,
+  SIGIL_VIEW_BOX,
+  SIGIL_VIEW_SIZE,
+} from './sigilPath';
 
 // In points. A thinner line disappears in a thumbnail.
 const MIN_LINE_WIDTH = 1;
@@ -38,12 +42,7 @@ export const SigilGlyph = memo(function SigilGlyph({
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox={SIGIL_VIEW_BOX}>
-        <G
-          fill="none"
-          stroke={colors.accent}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        >
+        <G {...SIGIL_STROKE_PROPS}>
           {[...joinPathsByWidth(strokes)].map(([width, path]) => (
             <Path
               key={width}

@@ -1,8 +1,16 @@
 import type { SigilPoint } from '../domain/entry/sigil';
+import { colors } from '../theme';
 
 /** The side of the SVG viewBox in which every sigil is drawn. */
 export const SIGIL_VIEW_SIZE = 1000;
 export const SIGIL_VIEW_BOX = `0 0 ${SIGIL_VIEW_SIZE} ${SIGIL_VIEW_SIZE}`;
+
+export const SIGIL_STROKE_PROPS = {
+  fill: 'none',
+  stroke: colors.accent,
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+} as const;
 
 function formatPoint(x: number, y: number): string {
   'worklet';

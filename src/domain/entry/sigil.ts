@@ -1,5 +1,5 @@
-import { array, number, object, string, tuple } from 'yup';
-import { createTextSchema, LIMITS } from '../validation';
+import { array, object, string, type Schema } from 'yup';
+import { createTextSchema, LIMITS, type IssueMessage } from '../validation';
 import type { DetailsDefinition } from './DetailsDefinition';
 
 /** Coordinates as fractions, 0–1, of the side of the square canvas. */
@@ -19,11 +19,34 @@ export interface SigilDetails {
   activatedAt: string | null;
 }
 
-const fractionSchema = number().min(0).max(1).defined();
-const strokeSchema = object({
-  points: array(tuple([fractionSchema, fractionSchema]).defined()).defined(),
-  width: fractionSchema,
-});
+export const MAX_STROKE_COUNT = 500;
+
+function isFraction(value: unknown): boolean {
+  return typeof value === 'number' && value >= 0 && value <= 1;
+}
+
+function isPoint(value: unknown): boolean {
+  return Array.isArray(value) && value.length === 2 && value.every(isFraction);
+}
+
+function isStroke(stroke: Partial<SigilStroke> | null): boolean {
+  return (
+    Array.isArray(stroke?.points) &&
+    stroke.points.length > 0 &&
+    stroke.points.every(isPoint) &&
+    isFraction(stroke.width)
+  );
+}
+
+// Plain predicates check the points: a Yup schema for each one is too slow to run at every autosave.
+const strokesSchema: Schema<SigilStroke[]> = array()
+  .defined()
+  .min(1, (): IssueMessage => ({ code: 'drawingRequired' }))
+  .max(MAX_STROKE_COUNT, (): IssueMessage => ({
+    code: 'tooMany',
+    limit: MAX_STROKE_COUNT,
+  }))
+  .test(strokes => strokes.every(isStroke));
 
 export const sigilDefinition: DetailsDefinition<SigilDetails> = {
   emptyDetails: {
@@ -34,7 +57,7 @@ export const sigilDefinition: DetailsDefinition<SigilDetails> = {
     activatedAt: null,
   },
   schema: object({
-    strokes: array(strokeSchema).defined(),
+    strokes: strokesSchema,
     intent: createTextSchema(LIMITS.paragraphLength),
     activationMethod: createTextSchema(LIMITS.labelLength),
     activationNotes: createTextSchema(LIMITS.bodyLength),
