@@ -11,22 +11,31 @@ import {
 
 // In points. A thinner line disappears in a thumbnail.
 const MIN_LINE_WIDTH = 1;
+// In characters of path data. Batches keep native views few, and a new stroke re-parses only the last batch.
+const MAX_BATCH_LENGTH = 10_000;
 
 // A stroke never changes, so adding one to a drawing builds one path.
 const pathsByStroke = new WeakMap<SigilStroke, string>();
 
-/** Joins the strokes of each width into one path, so that a sigil needs few native views. */
-function joinPathsByWidth(strokes: SigilStroke[]): Map<number, string> {
-  const pathsByWidth = new Map<number, string>();
+interface StrokeBatch {
+  width: number;
+  path: string;
+}
+
+/** Joins consecutive strokes of one width into one path. */
+function batchStrokes(strokes: SigilStroke[]): StrokeBatch[] {
+  const batches: StrokeBatch[] = [];
   for (const stroke of strokes) {
     const path = pathsByStroke.get(stroke) ?? createStrokePath(stroke.points);
     pathsByStroke.set(stroke, path);
-    pathsByWidth.set(
-      stroke.width,
-      (pathsByWidth.get(stroke.width) ?? '') + path,
-    );
+    const batch = batches.at(-1);
+    if (batch?.width === stroke.width && batch.path.length < MAX_BATCH_LENGTH) {
+      batch.path += path;
+    } else {
+      batches.push({ width: stroke.width, path });
+    }
   }
-  return pathsByWidth;
+  return batches;
 }
 
 interface SigilGlyphProps {
@@ -43,9 +52,9 @@ export const SigilGlyph = memo(function SigilGlyph({
     <View aria-hidden>
       <Svg width={size} height={size} viewBox={SIGIL_VIEW_BOX}>
         <G {...SIGIL_STROKE_PROPS}>
-          {[...joinPathsByWidth(strokes)].map(([width, path]) => (
+          {batchStrokes(strokes).map(({ width, path }, index) => (
             <Path
-              key={width}
+              key={index}
               d={path}
               strokeWidth={
                 Math.max(width, MIN_LINE_WIDTH / size) * SIGIL_VIEW_SIZE

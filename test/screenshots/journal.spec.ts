@@ -64,8 +64,16 @@ test('captures a dream', async ({ preview }) => {
 test('captures a sigil', async ({ preview }) => {
   const [{ title, intent, paths }] = SIGILS;
   await preview.openNewEditor('Sigil');
-  await preview.pressButton('Save sigil');
   await preview.captureScreenshot('sigil-editor-empty');
+  await preview.pressButton('Save sigil');
+  await preview.captureScreenshot('sigil-editor-error');
+  await preview.pressButton('Add a shape');
+  await preview.pressButton('Pentagram');
+  await preview.pressButton('Add a shape');
+  await preview.captureScreenshot('sigil-shapes');
+  await preview.pressButton('Circle');
+  await preview.captureScreenshot('sigil-editor-shapes');
+  await preview.pressButton('Clear drawing');
   for (const points of paths) {
     await drawStroke(preview, points);
   }

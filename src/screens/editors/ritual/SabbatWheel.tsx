@@ -25,6 +25,8 @@ const SECTOR_DEGREES = 360 / SABBATS.length;
 const HUB_RADIUS = 43;
 const LABEL_RADIUS = 71;
 const RIM_RADIUS = 99.5;
+// Names are wider than they are tall, so the side labels sit further out.
+const LABEL_X_SCALE = 1.05;
 // The largest square targets that do not overlap on a 320-point screen.
 const OPTION_SIZE = 70;
 
@@ -54,7 +56,10 @@ function SabbatOption({
       aria-checked={isSelected}
       accessibilityHint={isSelected ? t('ritual.clearSabbatHint') : undefined}
       onPress={onPress}
-      style={[styles.option, { left: centerOffset + x, top: centerOffset + y }]}
+      style={[
+        styles.option,
+        { left: centerOffset + x * LABEL_X_SCALE, top: centerOffset + y },
+      ]}
     >
       <Icon
         name={SABBAT_ICONS[sabbat]}
