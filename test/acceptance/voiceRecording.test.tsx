@@ -187,6 +187,23 @@ describe('attaching', () => {
     expect(listNoteRows(services)).toEqual([DICTATED_ROW]);
   });
 
+  it('saves every segment in a quick note, which saves between them', async () => {
+    const services = await renderApp();
+    services.voice.recognizer.hasInstalledLanguage = false;
+    await openNewEditor('Quick Note');
+    await pressButton('Add a voice note');
+    await startRecording(services);
+    await pressButton('Pause recording');
+    await pressButton('Resume recording');
+    await advanceClock(services, 2_000);
+    await pressButton('Stop recording');
+    await pressButton('Done');
+    expect(listNoteRows(services)).toEqual([
+      { transcript: '', durationSec: 5 },
+    ]);
+    expect(await listAudioFiles(services)).toHaveLength(2);
+  });
+
   it('adds a note to a saved entry from Entry detail', async () => {
     const services = await renderApp();
     await saveNewSpell();
