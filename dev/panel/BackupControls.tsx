@@ -120,8 +120,8 @@ export function BackupControls({ services }: ControlsProps): ReactElement {
       <Select
         label="Backup speed"
         value={speed}
-        options={['normal', 'slow'] as const}
-        onChange={setSpeed}
+        options={['normal', 'slow']}
+        onChange={nextSpeed => setSpeed(nextSpeed)}
       />
     </fieldset>
   );
