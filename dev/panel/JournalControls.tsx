@@ -58,15 +58,17 @@ export function JournalControls({
       <button onClick={() => loadSample(SAMPLE_YEAR)}>
         Load a sample year
       </button>
-      {previewOptions.storage === 'memory' && (
-        <button
-          onClick={() =>
-            loadSample({ entryCount: 20_000, entriesPerDay: 5, seed: 2 })
-          }
-        >
-          Load 20,000 entries
-        </button>
-      )}
+      {previewOptions.storage === 'memory' &&
+        [2_000, 20_000].map(entryCount => (
+          <button
+            key={entryCount}
+            onClick={() =>
+              loadSample({ entryCount, entriesPerDay: 5, seed: 2 })
+            }
+          >
+            Load {entryCount.toLocaleString('en')} entries
+          </button>
+        ))}
       <button onClick={eraseDevice}>Erase phone</button>
       <Select
         label="Storage"

@@ -21,7 +21,7 @@ export function usePolling(): () => void {
 interface ControlProps<Value> {
   label: string;
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function Checkbox({

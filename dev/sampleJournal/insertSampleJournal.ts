@@ -10,7 +10,6 @@ import { upsertFollowUps } from '../../src/database/followUpRepository';
 import { addLinks } from '../../src/database/linkRepository';
 import { upsertReview } from '../../src/database/reviewRepository';
 import { updateSearchText } from '../../src/database/searchIndex';
-import { listAudioFileNames } from '../../src/domain/audioNote';
 import type { EntryType } from '../../src/domain/entry/entry';
 import {
   buildEntry,
@@ -37,6 +36,8 @@ export interface SampleJournalOptions {
   entryCount: number;
   entriesPerDay: number;
   seed: number;
+  /** Returns text that is appended to each entry's body. */
+  createExtraText?(): string;
 }
 
 export const SAMPLE_YEAR: SampleJournalOptions = {
@@ -167,13 +168,18 @@ export async function insertSampleJournal(
 ): Promise<void> {
   const random = createSeededRandomSource(options.seed);
   const now = clock.getNow();
-  const inputs = createInputs(random, now, options);
+  const inputs = createInputs(random, now, options).map(input => ({
+    ...input,
+    body: `${input.body} ${options.createExtraText?.() ?? ''}`,
+  }));
 
   await files.createDirectory(AUDIO_DIRECTORY);
-  for (const fileName of listAudioFileNames(
-    inputs.flatMap(input => input.audioNotes),
+  const audioNotes = inputs.flatMap(input => input.audioNotes);
+  for (const { fileName, durationSec } of audioNotes.flatMap(
+    note => note.segments,
   )) {
-    await files.writeText(getAudioPath(fileName), 'sample audio');
+    // The fake player reads a file's content as its duration.
+    await files.writeText(getAudioPath(fileName), String(durationSec));
   }
 
   await database.runTransaction(async transaction => {

@@ -1,8 +1,8 @@
-import type { SpreadId } from '../../src/data/spreads';
+import { SPREAD_IDS } from '../../src/data/spreads';
 import type { EntryType } from '../../src/domain/entry/entry';
 import type { EntryInput } from '../../src/domain/entry/entryInput';
 import { MOOD_RATINGS } from '../../src/domain/entry/spell';
-import type { DrawnCard } from '../../src/domain/entry/tarot';
+import { drawCards } from '../../src/domain/tarot/drawCards';
 import type { RandomSource } from '../../src/services/RandomSource';
 import {
   DREAMS,
@@ -29,27 +29,6 @@ export function pickItem<Item>(
   items: readonly Item[],
 ): Item {
   return items[pickInteger(random, items.length)];
-}
-
-const SPREAD_SIZES: [SpreadId, number][] = [
-  ['single', 1],
-  ['threeCard', 3],
-  ['threeCard', 3],
-  ['fiveCardCross', 5],
-  ['horseshoe', 7],
-  ['celticCross', 10],
-];
-
-function pickCards(random: RandomSource, cardCount: number): DrawnCard[] {
-  const cardIds = new Set<number>();
-  while (cardIds.size < cardCount) {
-    cardIds.add(pickInteger(random, 78));
-  }
-  return [...cardIds].map((cardId, position) => ({
-    cardId,
-    position,
-    reversed: pickInteger(random, 2) === 0,
-  }));
 }
 
 export function createSpellFields(
@@ -122,10 +101,14 @@ export const SAMPLE_FIELD_FACTORIES: {
   },
   tarot(random) {
     const { title, question } = pickItem(random, READINGS);
-    const [spreadId, cardCount] = pickItem(random, SPREAD_SIZES);
+    const spreadId = pickItem(random, SPREAD_IDS);
     return {
       title,
-      details: { spreadId, question, cards: pickCards(random, cardCount) },
+      details: {
+        spreadId,
+        question,
+        cards: drawCards(spreadId, random.getUint32),
+      },
     };
   },
   note(random) {

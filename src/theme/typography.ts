@@ -51,6 +51,7 @@ export const typography = {
   label: createVariant(fonts.body, 16, 21),
   labelStrong: createVariant(fonts.semibold, 16, 21),
   caption: createVariant(fonts.body, 14, 19),
+  captionItalic: createVariant(fonts.italic, 14, 19),
   quote: createVariant(fonts.italic, 19, 26),
   italic: createVariant(fonts.italic, 17, 23),
   // For text inside fixed geometry, such as rating buttons, the tab bar, wheels and charts.

@@ -1,4 +1,5 @@
 import { object, type Schema } from 'yup';
+import { listAudioNoteIssues } from '../audioNote';
 import { listFollowUpIssues } from '../followUp/followUpInput';
 import {
   createTextSchema,
@@ -28,12 +29,11 @@ export function listEntryIssues(
   now: Date,
 ): ValidationIssue[] {
   const castAt = new Date(input.occurrence.occurredAt);
-  const issues = [
+  return [
     ...listSchemaIssues(createContentSchema(input.type), input),
     ...listFollowUpIssues(input.followUps, { castAt, now, countsFrom: 'cast' }),
+    ...listAudioNoteIssues(input.audioNotes, {
+      isRequired: input.type === 'voice',
+    }),
   ];
-  if (input.type === 'voice' && input.audioNotes.length === 0) {
-    issues.push({ path: 'audioNotes', code: 'recordingRequired' });
-  }
-  return issues;
 }

@@ -7,7 +7,7 @@ import { TAROT_CARDS } from '../../../data/tarotCards';
 import type { DrawnCard } from '../../../domain/entry/tarot';
 import { t } from '../../../i18n';
 import { joinWithDots } from '../../../i18n/formatText';
-import { fonts, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { formatKeywords, formatPosition, getOrientation } from '../tarotText';
 
 // Below this window width, in points at 100% text size, the meaning moves beneath the picture.
@@ -53,7 +53,7 @@ export function CardMeaning({
           <AppText variant="heading" role="heading" style={styles.name}>
             {TAROT_CARDS[cardId].name}
           </AppText>
-          <AppText variant="caption" color="accent" style={styles.keywords}>
+          <AppText variant="captionItalic" color="accent">
             {joinWithDots([
               t(`tarot.orientation.${orientation}`),
               formatKeywords(cardId, orientation),
@@ -71,6 +71,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1 },
   name: { marginTop: spacing.xs },
-  keywords: { fontFamily: fonts.italic },
   meaning: { marginTop: spacing.xs },
 });
