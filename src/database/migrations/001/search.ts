@@ -10,9 +10,11 @@ export const SEARCH_SCHEMA = [
   // The rowid is entries.sort_key, so matches are read newest first without a sort.
   // buildIndexText separates tokens by spaces, which is all that the ascii tokenizer needs.
   `CREATE VIRTUAL TABLE entry_search USING fts5 (
-    search_text, tokenize = 'ascii', prefix = '1 2 3', columnsize = 0
+    search_text, tokenize = 'ascii', prefix = '1 2', columnsize = 0
   )`,
-  "INSERT INTO entry_search (entry_search, rank) VALUES ('secure-delete', 1)",
+  // Secure delete seeks each token in every segment and rewrites its page, so few segments and small pages keep edits fast.
+  `INSERT INTO entry_search (entry_search, rank)
+   VALUES ('secure-delete', 1), ('automerge', 2), ('pgsz', 500)`,
   `CREATE TRIGGER delete_search_text AFTER DELETE ON entries BEGIN
     DELETE FROM entry_search WHERE rowid = old.sort_key;
   END`,
