@@ -2,7 +2,6 @@ import {
   createContext,
   useCallback,
   useRef,
-  type ComponentRef,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -13,12 +12,21 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 import { sizes, spacing } from '../theme';
 
 export const ScrollToErrorContext = createContext<
   (errorView: View | null, message: string) => void
 >(() => {});
+
+/** Lets a dragged row scroll the page. */
+export const ScrollRefContext = createContext<
+  AnimatedRef<KeyboardAwareScrollViewRef> | undefined
+>(undefined);
 
 // Leaves the field above an error message visible.
 const ERROR_TOP_MARGIN = 200;
@@ -40,7 +48,7 @@ export function ScrollBody({
   style,
   children,
 }: ScrollBodyProps): ReactElement {
-  const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const contentRef = useRef<View>(null);
   const handledCountRef = useRef(invalidSubmitCount);
 
@@ -76,7 +84,7 @@ export function ScrollBody({
         style={[styles.content, style]}
       >
         <ScrollToErrorContext value={scrollToError}>
-          {children}
+          <ScrollRefContext value={scrollRef}>{children}</ScrollRefContext>
         </ScrollToErrorContext>
       </View>
     </KeyboardAwareScrollView>

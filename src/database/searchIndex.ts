@@ -20,7 +20,8 @@ export async function updateSearchText(
   });
   await executor.execute(
     `INSERT OR REPLACE INTO entry_search (rowid, search_text)
-     SELECT sort_key, ? FROM entries WHERE id = ?`,
+     SELECT sort_key, ?1 FROM entries WHERE id = ?2
+       AND ?1 IS NOT (SELECT search_text FROM entry_search WHERE rowid = sort_key)`,
     [buildIndexText(fields), entryId],
   );
 }

@@ -13,7 +13,6 @@ export interface FileStore {
   listFileNames(path: string): Promise<string[]>;
   readText(path: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
-  copyFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Renames atomically. `destinationPath` must not exist. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   getFileSize(path: string): Promise<number>;

@@ -51,16 +51,12 @@ export class FakeFileStore implements FileStore {
     this.contents.set(path, text);
   }
 
-  async copyFile(sourcePath: string, destinationPath: string) {
-    await this.writeText(destinationPath, await this.readText(sourcePath));
-  }
-
   async moveFile(sourcePath: string, destinationPath: string) {
     // iOS rejects an existing destination, and Android overwrites it.
     if (this.contents.has(destinationPath)) {
       throw new Error(`EEXIST: ${destinationPath}`);
     }
-    await this.copyFile(sourcePath, destinationPath);
+    await this.writeText(destinationPath, await this.readText(sourcePath));
     this.contents.delete(sourcePath);
   }
 

@@ -1,5 +1,5 @@
 import { getIn, useFormik, type FormikValues } from 'formik';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { FieldErrors, FieldProps } from '../../components';
 import type { ValidationIssue } from '../../domain/validation';
 import { formatIssue } from '../../i18n/formatIssue';
@@ -38,8 +38,14 @@ export function useFormFields<Values extends FormikValues>(
   initialValues: Values,
   listIssues: (values: Values) => ValidationIssue[],
 ): FormFields<Values> {
+  // useFormik ignores initialValues after mount but deep-clones it on every render, which is slow for a large sigil.
+  const initialValuesRef = useRef(initialValues);
+  useEffect(() => {
+    initialValuesRef.current = {} as Values;
+  }, []);
+
   const formik = useFormik<Values>({
-    initialValues,
+    initialValues: initialValuesRef.current,
     validate: values => groupIssues(listIssues(values)),
     validateOnChange: false,
     // The caller saves after validateFields, because it also guards against a second submit.

@@ -1,5 +1,4 @@
 import {
-  copyFile,
   exists,
   getFSInfo,
   hash,
@@ -20,8 +19,6 @@ export const fileStore: FileStore = {
     (await fileStore.exists(path)) ? readdir(getAbsolutePath(path)) : [],
   readText: path => readFile(getAbsolutePath(path), 'utf8'),
   writeText: (path, text) => writeFile(getAbsolutePath(path), text, 'utf8'),
-  copyFile: (sourcePath, destinationPath) =>
-    copyFile(getAbsolutePath(sourcePath), getAbsolutePath(destinationPath)),
   moveFile: (sourcePath, destinationPath) =>
     moveFile(getAbsolutePath(sourcePath), getAbsolutePath(destinationPath)),
   getFileSize: async path => (await stat(getAbsolutePath(path))).size,

@@ -1,7 +1,19 @@
-import { memo, useCallback, useState, type ReactElement } from 'react';
+import {
+  memo,
+  useCallback,
+  useContext,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { Card, ListRow, Section, type FieldProps } from '../../../components';
+import {
+  Card,
+  ListRow,
+  ScrollRefContext,
+  Section,
+  type FieldProps,
+} from '../../../components';
 import { moveStep, type RitualStep } from '../../../domain/entry/ritual';
 import { LIMITS } from '../../../domain/validation';
 import { useListField } from '../../../hooks/form/useListField';
@@ -17,6 +29,7 @@ export const ChecklistField = memo(function ChecklistField(
   field: FieldProps<RitualStep[]>,
 ): ReactElement {
   const { random } = useServices();
+  const scrollRef = useContext(ScrollRefContext);
   const { error, addedIndex, addItem, updateItem, removeItem } = useListField(
     field,
     LIMITS.stepCount,
@@ -49,6 +62,7 @@ export const ChecklistField = memo(function ChecklistField(
           <Sortable.Grid
             data={steps}
             customHandle
+            scrollableRef={scrollRef}
             dragActivationDelay={DRAG_DELAY_MS}
             activationAnimationDuration={durations.fast}
             activeItemScale={1.03}
