@@ -66,7 +66,7 @@ export function ScrollBody({
         scrollRef.current?.scrollTo({ y: Math.max(0, y - ERROR_TOP_MARGIN) }),
       );
     },
-    [invalidSubmitCount],
+    [invalidSubmitCount, scrollRef],
   );
 
   return (
