@@ -1,4 +1,6 @@
+import { listSearchFields } from '../domain/entry/definitions';
 import type { Entry } from '../domain/entry/entry';
+import { buildIndexText } from '../domain/searchText';
 import { listAudioNotes } from './audioNoteRepository';
 import type { SqlExecutor } from './Database';
 import type { EntryRecord } from './entryRecord';
@@ -46,6 +48,26 @@ export async function listEntryRecordsByIds(
   entryIds: string[],
 ): Promise<EntryRecord[]> {
   return attachRelations(executor, await listEntriesByIds(executor, entryIds));
+}
+
+/** The bulk form of `updateSearchText`. FTS5 writes a segment after each statement and whenever the rowid decreases. */
+export async function indexEntries(
+  executor: SqlExecutor,
+  entryIds: string[],
+): Promise<void> {
+  const records = await listEntryRecordsByIds(executor, entryIds);
+  const textsById = Object.fromEntries(
+    records.map(record => [
+      record.entry.id,
+      buildIndexText(listSearchFields(record.entry, record)),
+    ]),
+  );
+  await executor.execute(
+    `INSERT OR REPLACE INTO entry_search (rowid, search_text)
+     SELECT sort_key, value FROM json_each(?) CROSS JOIN entries ON entries.id = key
+     ORDER BY sort_key`,
+    [JSON.stringify(textsById)],
+  );
 }
 
 export interface JournalCounts {

@@ -1,6 +1,7 @@
 import { upsertAudioNote } from '../../database/audioNoteRepository';
 import {
   findRelationOwners,
+  indexEntries,
   listEntryRecordsByIds,
 } from '../../database/backupRepository';
 import type { SqlExecutor } from '../../database/Database';
@@ -9,7 +10,6 @@ import { upsertEntry } from '../../database/entryRepository';
 import { upsertFollowUps } from '../../database/followUpRepository';
 import { addLinks } from '../../database/linkRepository';
 import { upsertReview } from '../../database/reviewRepository';
-import { updateSearchText } from '../../database/searchIndex';
 import { BackupError } from './BackupError';
 import { listRelations } from './format/chunk';
 import { mergeRecords } from './mergeRecords';
@@ -80,7 +80,6 @@ async function importRecord(
   if (!isEntryChanged && changedParts.length === 0) {
     return 'unchanged';
   }
-  await updateSearchText(transaction, id);
   return stored ? 'updated' : 'added';
 }
 
@@ -91,10 +90,8 @@ export async function importRecords(
   now: Date,
 ): Promise<ImportOutcome[]> {
   await assertSameOwners(transaction, records);
-  const storedRecords = await listEntryRecordsByIds(
-    transaction,
-    records.map(({ entry }) => entry.id),
-  );
+  const entryIds = records.map(({ entry }) => entry.id);
+  const storedRecords = await listEntryRecordsByIds(transaction, entryIds);
   const outcomes: ImportOutcome[] = [];
   for (const incoming of records) {
     const stored = storedRecords.find(
@@ -102,5 +99,9 @@ export async function importRecords(
     );
     outcomes.push(await importRecord(transaction, stored, incoming, now));
   }
+  await indexEntries(
+    transaction,
+    entryIds.filter((_id, index) => outcomes[index] !== 'unchanged'),
+  );
   return outcomes;
 }
