@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInHour } from 'date-fns/constants';
-import { BackHandler, DeviceEventEmitter, Keyboard } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  DeviceEventEmitter,
+  Keyboard,
+} from 'react-native';
 import { failStatements } from '../support/journal';
 import {
   actAndSettle,
@@ -76,6 +81,15 @@ describe('acceptance check 8: lock', () => {
     expect(
       screen.getByDisplayValue(SPELL_TITLE, WITH_HIDDEN),
     ).not.toBeVisible();
+  });
+
+  it('announces a failed biometric to a screen reader', async () => {
+    const services = await lockOverSpell();
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    await answerPrompt(services, 'failed');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining('That wasn’t recognised.'),
+    );
   });
 
   it('offers a screen reader only the two ways to unlock', async () => {

@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, ScrollBody } from '../../components';
 import { getPassphraseIssue } from '../../domain/passphrase';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { t } from '../../i18n';
 import type { PickedBackup } from '../../operations/backup/pickBackup';
 import { PassphraseField } from './PassphraseField';
 import { RestoreEffects } from './RestoreEffects';
 import { StepScreen } from './StepScreen';
 import { ArchiveCard } from './SummaryRows';
-import { useAnnouncement } from './useAnnouncement';
 
 interface EnterPassphraseStepProps {
   backup: PickedBackup;

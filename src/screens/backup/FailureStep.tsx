@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Banner, Button, ScrollBody } from '../../components';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { t } from '../../i18n';
 import type { TaskName } from '../../operations/backup/backupTask';
 import { StatusHeading } from './StatusHeading';
 import { StepScreen } from './StepScreen';
-import { useAnnouncement } from './useAnnouncement';
 
 interface FailureStepProps {
   taskName: TaskName;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Button, RowGroup, Screen, ScrollBody } from '../../components';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { t } from '../../i18n';
 import { useDateFormatter } from '../../i18n/dateFormatter';
 import type { RestoreSummary } from '../../operations/backup/restoreBackup';
 import { useStackNavigation } from '../shared/useStackNavigation';
 import { StatusHeading } from './StatusHeading';
 import { CountRow } from './SummaryRows';
-import { useAnnouncement } from './useAnnouncement';
 
 const OUTCOME_ROWS = [
   { outcome: 'added', icon: 'book-plus-outline' },

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Banner, Button, ScrollBody, type IconName } from '../../components';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOperationContext } from '../../hooks/useAppRuntime';
 import { t } from '../../i18n';
 import { saveBackup, type Backup } from '../../operations/backup/createBackup';
@@ -7,7 +8,6 @@ import { getBaseName } from '../../services/BackupServices';
 import { StatusHeading } from './StatusHeading';
 import { StepScreen } from './StepScreen';
 import { ArchiveCard, JournalCountRows } from './SummaryRows';
-import { useAnnouncement } from './useAnnouncement';
 
 type SaveStatus = 'saving' | 'saved' | 'cancelled' | 'failed';
 

@@ -3,6 +3,7 @@ import { BackHandler, Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText, Button, Emblem, Screen } from '../../components';
 import { requiresPasscode, shouldOpenPrompt } from '../../domain/lock';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppRuntime';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
@@ -21,6 +22,10 @@ export function LockScreen(): ReactElement {
   const hasFailed = useAppStore('lock', state => state.failureCount > 0);
   const isPasscodeRequired = useAppStore('lock', requiresPasscode);
   const shouldPrompt = useAppStore('lock', shouldOpenPrompt);
+  const failureMessage = hasFailed
+    ? t(isPasscodeRequired ? 'lock.passcodeRequired' : 'lock.failed')
+    : undefined;
+  useAnnouncement(failureMessage);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -78,11 +83,9 @@ export function LockScreen(): ReactElement {
           variant="label"
           color="danger"
           align="center"
-          aria-live="polite"
           style={styles.failure}
         >
-          {hasFailed &&
-            t(isPasscodeRequired ? 'lock.passcodeRequired' : 'lock.failed')}
+          {failureMessage}
         </AppText>
       </ScrollView>
     </Screen>

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Reads `text` out whenever it changes. Steps replace each other within one route, which a screen reader does not report. */
+/** Makes a screen reader announce `text` whenever it changes. `aria-live` has no effect on iOS. */
 export function useAnnouncement(text: string | undefined): void {
   useEffect(() => {
     if (text) {
