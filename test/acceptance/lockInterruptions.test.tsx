@@ -1,9 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { exportArchive, openSampleJournal } from '../support/backup';
+import { updateSettings } from '../../src/operations/updateSettings';
+import {
+  exportArchive,
+  openSampleJournal,
+  PASSPHRASE,
+} from '../support/backup';
 import {
   openNewEditor,
   pressButton,
+  renderApp,
   setLifecycleState,
+  typeText,
 } from '../support/renderApp';
 import { answerPrompt, leaveAndReturn, renderUnlockedApp } from './lockSteps';
 import { startRecording } from './voiceSteps';
@@ -49,4 +56,43 @@ it('keeps the file from a picker that outlasted its exemption', async () => {
   expect(
     await screen.findByText('Backup.zip', {}, { timeout: FAKE_TIMEOUT_MS }),
   ).toBeOnTheScreen();
+});
+
+describe('a backup that finishes under the lock', () => {
+  async function lockDuringBackup() {
+    const context = await openSampleJournal(2);
+    await updateSettings(context, { lockEnabled: true });
+    const services = await renderApp(context.services);
+    await answerPrompt(services, 'succeeded');
+    const { archiver } = services.backup;
+    const createArchive = archiver.createArchive.bind(archiver);
+    archiver.createArchive = (...parameters) => {
+      services.lifecycle.setState('background');
+      return createArchive(...parameters);
+    };
+    await pressButton('Settings');
+    await pressButton('Back up or restore');
+    await pressButton('Create a backup');
+    await typeText('Passphrase', PASSPHRASE);
+    await typeText('Repeat passphrase', PASSPHRASE);
+    await pressButton('Seal and save');
+    await screen.findByText(
+      /\.zip$/,
+      { includeHiddenElements: true },
+      { timeout: FAKE_TIMEOUT_MS },
+    );
+    await setLifecycleState(services, 'active');
+    return services;
+  }
+
+  it('opens no Save dialog over the lock screen', async () => {
+    const { backup } = await lockDuringBackup();
+    expect(backup.documentPicker.documents.size).toBe(0);
+  });
+
+  it('opens the Save dialog after the unlock', async () => {
+    const services = await lockDuringBackup();
+    await answerPrompt(services, 'succeeded');
+    expect(services.backup.documentPicker.documents.size).toBe(1);
+  });
 });

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Banner, Button, ScrollBody, type IconName } from '../../components';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOperationContext } from '../../hooks/useAppRuntime';
+import { useHasUnlocked } from '../../hooks/useHasUnlocked';
 import { t } from '../../i18n';
 import { saveBackup, type Backup } from '../../operations/backup/createBackup';
 import { getBaseName } from '../../services/BackupServices';
@@ -27,18 +28,20 @@ export function SaveStep({
   onClose(): void;
 }): ReactElement {
   const context = useOperationContext();
+  // A backup can finish under the lock, and the Save dialog would open above it.
+  const hasUnlocked = useHasUnlocked();
   const [status, setStatus] = useState<SaveStatus>('saving');
   const title = t(`backup.save.${status}.title`);
   useAnnouncement(title);
 
   useEffect(() => {
-    if (status === 'saving') {
+    if (hasUnlocked && status === 'saving') {
       saveBackup(context, backup).then(
         isSaved => setStatus(isSaved ? 'saved' : 'cancelled'),
         () => setStatus('failed'),
       );
     }
-  }, [context, backup, status]);
+  }, [context, backup, hasUnlocked, status]);
 
   return (
     <StepScreen

@@ -1,8 +1,9 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OverlaysAllowedContext } from '../../components';
 import { areOverlaysHidden, isContentHidden } from '../../domain/lock';
 import { useAppStore, useServices } from '../../hooks/useAppRuntime';
+import { useHasUnlocked } from '../../hooks/useHasUnlocked';
 import { useIsLocked } from '../../hooks/useIsLocked';
 import { SplashScreen } from '../startup/SplashScreen';
 import { LockScreen } from './LockScreen';
@@ -16,10 +17,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
   const isHidden = useAppStore('lock', isContentHidden);
   const areOverlaysAllowed = !useAppStore('lock', areOverlaysHidden);
   const hasNotice = useAppStore('lock', state => state.wasPasscodeRemoved);
-  const [hasUnlocked, setHasUnlocked] = useState(!isLocked);
-  if (!isLocked && !hasUnlocked) {
-    setHasUnlocked(true);
-  }
+  const hasUnlocked = useHasUnlocked();
 
   useEffect(() => {
     dispatchEvent({ type: lifecycle.getState() });
