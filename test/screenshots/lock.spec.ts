@@ -67,9 +67,13 @@ test('captures Privacy and Credits', async ({ preview }) => {
   await preview.pressButton('Settings');
   await preview.pressButton('Your privacy');
   await preview.captureScreenshot('privacy');
+  await preview.scrollToHeading('Diagnostics are anonymous');
+  await preview.captureScreenshot('privacy-end');
   await preview.pressButton('Back');
   await preview.pressButton('Credits');
   await preview.captureScreenshot('credits');
+  await preview.scrollToHeading('Made with');
+  await preview.captureScreenshot('credits-end');
   await preview.pressButton(/^Cormorant SC/);
   await expect(preview.getVisibleText('PREAMBLE')).toBeVisible();
   await preview.captureScreenshot('credits-license');

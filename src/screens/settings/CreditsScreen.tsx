@@ -22,6 +22,7 @@ const FULL_MOON_ELONGATION = 180;
 
 const SOFTWARE_CREDITS = [
   { name: 'astronomy', icon: 'orbit' },
+  { name: 'weekData', icon: 'calendar-week-begin-outline' },
   { name: 'icons', icon: 'shape-outline' },
   { name: 'database', icon: 'database-outline' },
   { name: 'framework', icon: 'react' },
@@ -61,6 +62,15 @@ export function CreditsScreen({
           <PictureCredit name="moon">
             <MoonDisc elongation={FULL_MOON_ELONGATION} size={PICTURE_WIDTH} />
           </PictureCredit>
+        </Section>
+        <Section title={t('settings.credits.words')}>
+          <RowGroup>
+            <ListRow
+              icon="feather"
+              title={t('settings.credits.meanings.title')}
+              caption={t('settings.credits.meanings.text')}
+            />
+          </RowGroup>
         </Section>
         <Section title={t('settings.credits.typefaces')}>
           <RowGroup>
