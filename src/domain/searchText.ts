@@ -35,11 +35,9 @@ const IGNORED_CHARACTERS = /[\u00ad\u0640\u200b\u200e\u200f\u2060]|\u200d/g;
 const UNSPACED_CHARACTER =
   '[\u0e00-\u109f\u1780-\u17ff\u3005\u3041-\u30fa\u30fc-\u30ff\u3400-\u9fff\u{20000}-\u{323af}]';
 const UNSPACED_RUNS = new RegExp(`${UNSPACED_CHARACTER}+`, 'gu');
-// A run of unspaced script, a run of other letters and digits, or one symbol.
-const WORDS = new RegExp(
-  `${UNSPACED_CHARACTER}+|(?:(?!${UNSPACED_CHARACTER})['\\p{L}\\p{N}\\p{M}])+|\\p{So}`,
-  'gu',
-);
+// A run of letters and digits, or one symbol. hermesc expands \p in a literal at build time,
+// whereas new RegExp needs Unicode tables that a build of Hermes may omit.
+const WORDS = /['\p{L}\p{N}\p{M}]+|\p{So}/gu;
 // Ends a run of unspaced script in the index, so that no phrase spans two runs. No query contains it.
 const BOUNDARY_TOKEN = '¶';
 
@@ -73,7 +71,8 @@ function removeApostrophes(word: string): string {
 
 /** Returns the folded words of `text`, separated by single spaces. Applied to indexed text and to queries. */
 export function normalizeSearchText(text: string): string {
-  const words = foldText(text).match(WORDS) ?? [];
+  const words =
+    foldText(text).replace(UNSPACED_RUNS, ' $& ').match(WORDS) ?? [];
   return words.map(removeApostrophes).filter(Boolean).join(' ');
 }
 
