@@ -4,6 +4,7 @@ import {
   type HistoryCounts,
   type IngredientUsage,
   type Insights,
+  type StartDate,
 } from '../domain/insights/insights';
 import {
   isMonthAligned,
@@ -15,9 +16,6 @@ import {
 } from '../domain/insights/timeline';
 import type { MoonPhase } from '../domain/moon/moonPosition';
 import type { SqlExecutor } from './Database';
-
-/** The first cast date to include, as YYYY-MM-DD. Null includes every spell. */
-type StartDate = string | null;
 
 interface PhaseTotalsRow extends HistoryCounts {
   phase: MoonPhase;
@@ -127,6 +125,7 @@ export async function loadInsights(
   const total = sumHistoryCounts(allRows);
   const included = sumHistoryCounts(rows);
   return {
+    startDate,
     included,
     older: {
       spellCount: total.spellCount - included.spellCount,

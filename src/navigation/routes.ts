@@ -7,15 +7,12 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { BrowseFilters } from '../domain/browseCriteria';
 import type { EntryType } from '../domain/entry/entry';
-import type { Term } from '../domain/entry/terms';
-import type { MoonPhase } from '../domain/moon/moonPosition';
 
 /** Replaces Browse's search and filters. */
 export type BrowsePreset =
-  | { kind: 'calendar' }
-  | { kind: 'spellsInPhase'; phase: MoonPhase }
-  | { kind: 'spellsWithIngredient'; ingredient: Pick<Term, 'key' | 'label'> };
+  { kind: 'calendar' } | { kind: 'filtered'; filters: Partial<BrowseFilters> };
 
 export type TabParams = {
   Home: undefined;

@@ -169,6 +169,19 @@ describe('the 90-day limit', () => {
       expect(screen.getByText('From 3 reviews')).toBeOnTheScreen();
     });
 
+    it.each([/^Full Moon:/, /^Salt:/])(
+      'opens Browse from the row %s without older spells',
+      async rowName => {
+        await addThreeSpells();
+        await addReviewedSpell(context, OLD_CAST_TIME, [4], {
+          ingredientNames: ['Salt'],
+        });
+        await openInsights();
+        await pressButton(rowName);
+        expect(screen.getByText('1 of 4 entries')).toBeOnTheScreen();
+      },
+    );
+
     it('returns to the full history after a purchase', async () => {
       await addReviewedSpell(context, OLD_CAST_TIME, [3, 4, 5]);
       await openInsights();

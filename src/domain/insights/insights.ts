@@ -23,9 +23,13 @@ export interface HistoryCounts {
   reviewCount: number;
 }
 
+/** The first cast date to include, as YYYY-MM-DD. Null includes every spell. */
+export type StartDate = string | null;
+
 export interface Insights {
+  startDate: StartDate;
   included: HistoryCounts;
-  /** Spells cast before the start date, and their reviews. */
+  /** Spells cast before `startDate`, and their reviews. */
   older: HistoryCounts;
   /** Ranked. A phase without a rating is absent, here and in `moodsByPhase`. */
   outcomesByPhase: PhaseRating[];

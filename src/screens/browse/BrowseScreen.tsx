@@ -31,16 +31,8 @@ function applyPreset(preset: BrowsePreset, actions: BrowseActions): void {
   switch (preset.kind) {
     case 'calendar':
       return actions.showCalendar();
-    case 'spellsInPhase':
-      return actions.showFilteredEntries({
-        types: ['spell'],
-        phases: [preset.phase],
-      });
-    case 'spellsWithIngredient':
-      return actions.showFilteredEntries({
-        types: ['spell'],
-        ingredients: [preset.ingredient],
-      });
+    case 'filtered':
+      return actions.showFilteredEntries(preset.filters);
   }
 }
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components';
+import type { BrowseFilters } from '../../domain/browseCriteria';
 import {
   MIN_REVIEW_COUNT,
   type HistoryCounts,
@@ -9,7 +10,7 @@ import {
 } from '../../domain/insights/insights';
 import { FREE_HISTORY_DAYS } from '../../domain/premium';
 import { t } from '../../i18n';
-import type { BrowsePreset, TabScreenProps } from '../../navigation/routes';
+import type { TabScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { BestPhasesCard } from './BestPhasesCard';
 import { IngredientsCard } from './IngredientsCard';
@@ -31,10 +32,15 @@ export const InsightCards = memo(function InsightCards({
   insights: Insights;
 }): ReactElement {
   const navigation = useNavigation<TabScreenProps<'Insights'>['navigation']>();
-  const { included, older } = insights;
+  const { startDate, included, older } = insights;
 
-  function openBrowse(preset: BrowsePreset): void {
-    navigation.navigate('Browse', { preset });
+  function browseSpells(filters: Partial<BrowseFilters>): void {
+    navigation.navigate('Browse', {
+      preset: {
+        kind: 'filtered',
+        filters: { types: ['spell'], startDate, ...filters },
+      },
+    });
   }
 
   return (
@@ -58,16 +64,14 @@ export const InsightCards = memo(function InsightCards({
         <>
           <BestPhasesCard
             ranking={insights.outcomesByPhase}
-            onSelect={phase => openBrowse({ kind: 'spellsInPhase', phase })}
+            onSelect={phase => browseSpells({ phases: [phase] })}
           />
           <TimelineCard timeline={insights.timeline} />
           <MoodCard ranking={insights.moodsByPhase} />
           <IngredientsCard
             ingredients={insights.ingredients}
             totalSpellCount={included.spellCount}
-            onSelect={ingredient =>
-              openBrowse({ kind: 'spellsWithIngredient', ingredient })
-            }
+            onSelect={ingredient => browseSpells({ ingredients: [ingredient] })}
           />
         </>
       )}
