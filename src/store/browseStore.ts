@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
   DEFAULT_CRITERIA,
   EMPTY_FILTERS,
-  orderDateRange,
   type BrowseCriteria,
   type BrowseFilters,
 } from '../domain/browseCriteria';
@@ -46,7 +45,7 @@ export function createBrowseStore(): StoreApi<BrowseState> {
         updateCriteria,
         updateFilters: changes =>
           updateCriteria({
-            filters: orderDateRange({ ...get().criteria.filters, ...changes }),
+            filters: { ...get().criteria.filters, ...changes },
           }),
         clearSearchAndFilters: () =>
           updateCriteria({ searchText: '', filters: EMPTY_FILTERS }),

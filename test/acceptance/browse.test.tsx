@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { addReview, failStatements } from '../support/journal';
 import {
+  actAndSettle,
   chooseEntryAction,
   pressButton,
   pressControl,
@@ -114,6 +116,44 @@ describe('filters', () => {
     await chooseFilters('Spell', 'New Moon');
     await pressButton('Clear filters');
     expect(listVisibleTitles()).toEqual(ACTIVE_TITLES);
+  });
+});
+
+describe('a date filter with the inline picker of iOS', () => {
+  function changeInlineDate(localTime) {
+    return actAndSettle(() =>
+      fireEvent(screen.getByLabelText('Date'), 'change', new Date(localTime)),
+    );
+  }
+
+  beforeEach(async () => {
+    await openBrowse(({ services }) => {
+      services.datePicker = {
+        presentation: 'inline',
+        InlinePicker: props => <View aria-label="Date" {...props} />,
+      };
+    });
+    await pressButton('Filters');
+    await pressButton('Until any date');
+  });
+
+  it('starts at today', () => {
+    expect(screen.getByLabelText('Until 15 Jan 2027')).toBeOnTheScreen();
+  });
+
+  it('keeps the other bound when a date crosses it and returns', async () => {
+    await pressButton('From any date');
+    await changeInlineDate('2027-01-20T12:00');
+    await changeInlineDate('2027-01-10T12:00');
+    expect(screen.getByLabelText('From 10 Jan 2027')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Until 15 Jan 2027')).toBeOnTheScreen();
+  });
+
+  it('collapses on a second press of its chip', async () => {
+    await actAndSettle(() =>
+      fireEvent.press(screen.getByLabelText('Until 15 Jan 2027')),
+    );
+    expect(screen.queryByLabelText('Date')).toBeNull();
   });
 });
 

@@ -9,10 +9,8 @@ async function openFullBrowse(preview) {
   await preview.pressControl('tab', 'Browse');
 }
 
-async function pickDate(preview, localDate) {
-  await preview.app.getByLabel('Date', { exact: true }).fill(localDate);
-  await preview.app.getByRole('button', { name: 'Done' }).last().click();
-  await expect(preview.app.getByLabel('Date', { exact: true })).toBeHidden();
+function typeDate(preview, localDate) {
+  return preview.app.getByLabel('Date', { exact: true }).fill(localDate);
 }
 
 test('captures Browse when empty and sparse', async ({ preview }) => {
@@ -57,7 +55,7 @@ test('captures the filters', async ({ preview }) => {
   }
   await preview.captureScreenshot('browse-filters');
   await preview.pressButton('From any date');
-  await pickDate(preview, '2026-03-01');
+  await typeDate(preview, '2026-03-01');
   await preview.captureScreenshot('browse-filters-dates');
   await preview.pressButton('Done');
   await preview.captureScreenshot('browse-filtered');
@@ -69,7 +67,8 @@ test('captures the calendar', async ({ preview }) => {
   await preview.pressButton(/^Friday,? 22 January/);
   await preview.captureScreenshot('browse-calendar');
   await preview.pressButton(/Go to a date$/);
-  await pickDate(preview, '2026-10-31');
+  await typeDate(preview, '2026-10-31');
+  await preview.pressButton('Done');
   await preview.captureScreenshot('browse-calendar-sabbat');
   await preview.app
     .getByRole('button', { name: /1 entry$/ })

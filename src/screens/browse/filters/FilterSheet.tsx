@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import {
   Button,
   ButtonRow,
-  ChipRow,
   ENTRY_TYPE_ICONS,
   Icon,
   MoonDisc,
@@ -21,8 +20,7 @@ import {
 } from '../../../domain/moon/moonPosition';
 import { useAppStore } from '../../../hooks/useAppRuntime';
 import { t } from '../../../i18n';
-import { DateBoundField } from './DateBoundField';
-import { DATE_BOUNDS } from './dateBounds';
+import { DateRangeField } from './DateRangeField';
 import { OptionChips } from './OptionChips';
 import { TagOptions } from './TagOptions';
 
@@ -43,6 +41,9 @@ function FilterFields(): ReactElement {
           )}
           onChange={types => updateFilters({ types })}
         />
+      </Section>
+      <Section title={t('browse.filters.dates')}>
+        <DateRangeField filters={filters} onChange={updateFilters} />
       </Section>
       <Section title={t('browse.filters.phase')}>
         <OptionChips
@@ -72,18 +73,6 @@ function FilterFields(): ReactElement {
           values={filters.tags}
           onChange={tags => updateFilters({ tags })}
         />
-      </Section>
-      <Section title={t('browse.filters.dates')}>
-        <ChipRow>
-          {DATE_BOUNDS.map(bound => (
-            <DateBoundField
-              key={bound}
-              bound={bound}
-              localDate={filters[bound]}
-              onChange={localDate => updateFilters({ [bound]: localDate })}
-            />
-          ))}
-        </ChipRow>
       </Section>
     </>
   );
