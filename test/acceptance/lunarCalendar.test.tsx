@@ -82,6 +82,11 @@ it.each([
   },
 );
 
+it('hides the new-entry button, which would cover days', async () => {
+  await openCalendar();
+  expect(screen.queryByRole('button', { name: 'New entry' })).toBeNull();
+});
+
 it('names the sabbat of the selected day', async () => {
   await openCalendar();
   await pressButton('Next month');

@@ -18,6 +18,7 @@ test('captures Browse when empty and sparse', async ({ preview }) => {
   await preview.captureScreenshot('browse-empty');
   await preview.pressControl('radio', 'Calendar');
   await preview.captureScreenshot('browse-calendar-empty');
+  await preview.pressControl('radio', 'Grid');
   await preview.openNewEditor('Spell');
   await preview.typeText(
     'Title',
@@ -25,7 +26,6 @@ test('captures Browse when empty and sparse', async ({ preview }) => {
   );
   await preview.pressButton('Save spell');
   await preview.pressButton('Back');
-  await preview.pressControl('radio', 'Grid');
   await preview.captureScreenshot('browse-grid-sparse');
   await preview.pressControl('radio', 'List');
   await preview.captureScreenshot('browse-list-sparse');

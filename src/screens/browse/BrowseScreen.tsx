@@ -75,7 +75,7 @@ export function BrowseScreen({
     >
       <SearchBar onOpenFilters={() => setIsFilterSheetVisible(true)} />
       <EntryList results={results} />
-      <NewEntryButton />
+      {view !== 'calendar' && <NewEntryButton />}
       <FilterSheet
         isVisible={isFilterSheetVisible}
         countText={countText}
