@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { createOccurrence, getLocalDate } from './localTime';
 
 // A local date is YYYY-MM-DD, and a month is YYYY-MM.
@@ -11,6 +12,11 @@ export function getDeviceDate(instant: Date): string {
 export function getNoon(localDate: string, dayOffset = 0): Date {
   const [year, month, day] = localDate.split('-').map(Number);
   return new Date(year, month - 1, day + dayOffset, 12);
+}
+
+export function addLocalDays(localDate: string, dayCount: number): string {
+  const timeMs = Date.parse(localDate) + dayCount * millisecondsInDay;
+  return new Date(timeMs).toISOString().slice(0, 10);
 }
 
 export function getMonth(localDate: string): string {

@@ -1,9 +1,9 @@
-import type { Term } from '../entry/terms';
-import { createOccurrence, getLocalDate } from '../localTime';
+import type { FilterTerm } from '../browseCriteria';
+import { addLocalDays, getDeviceDate } from '../calendarDate';
 import { MOON_PHASES, type MoonPhase } from '../moon/moonPosition';
 import { FREE_HISTORY_DAYS } from '../premium';
 import { compareTotals, type RatingTotal } from './rating';
-import { addLocalDays, type Timeline } from './timeline';
+import type { Timeline } from './timeline';
 
 export const MIN_REVIEW_COUNT = 3;
 export const TOP_INGREDIENT_COUNT = 10;
@@ -13,7 +13,7 @@ export interface PhaseRating extends RatingTotal {
   phase: MoonPhase;
 }
 
-export interface IngredientUsage extends Pick<Term, 'key' | 'label'> {
+export interface IngredientUsage extends FilterTerm {
   spellCount: number;
 }
 
@@ -42,7 +42,7 @@ export interface Insights {
 
 /** Returns the first cast date, as YYYY-MM-DD, that Insights covers without premium access. */
 export function getFreeHistoryStart(now: Date): string {
-  return addLocalDays(getLocalDate(createOccurrence(now)), -FREE_HISTORY_DAYS);
+  return addLocalDays(getDeviceDate(now), -FREE_HISTORY_DAYS);
 }
 
 /** Drops unrated phases and orders the rest by mean, then by count, then by lunar order. */

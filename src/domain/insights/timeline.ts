@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { addLocalDays, getMonth, shiftMonth } from '../calendarDate';
 import { computeMean, sumTotals, type RatingTotal } from './rating';
 
 export type TimelineUnit = 'day' | 'week' | 'month' | 'quarter' | 'year';
@@ -31,14 +32,6 @@ const MONTHS_PER_UNIT = { month: 1, quarter: 3, year: 12 };
 /** A smaller difference of means counts as steady. */
 const MIN_TREND_DIFFERENCE = 0.25;
 
-function formatUtcDate(timeMs: number): string {
-  return new Date(timeMs).toISOString().slice(0, 10);
-}
-
-export function addLocalDays(localDate: string, dayCount: number): string {
-  return formatUtcDate(Date.parse(localDate) + dayCount * millisecondsInDay);
-}
-
 export function isMonthAligned(
   unit: TimelineUnit,
 ): unit is keyof typeof MONTHS_PER_UNIT {
@@ -65,14 +58,12 @@ function getPeriod(localDate: string, unit: TimelineUnit): Period {
       lastDate: addLocalDays(localDate, DAYS_PER_UNIT[unit] - 1),
     };
   }
-  const date = new Date(localDate);
-  const year = date.getUTCFullYear();
   const monthCount = MONTHS_PER_UNIT[unit];
-  const firstMonth = date.getUTCMonth() - (date.getUTCMonth() % monthCount);
+  const monthOffset = new Date(localDate).getUTCMonth() % monthCount;
+  const firstMonth = shiftMonth(getMonth(localDate), -monthOffset);
   return {
-    firstDate: formatUtcDate(Date.UTC(year, firstMonth, 1)),
-    // Day 0 is the last day of the previous month.
-    lastDate: formatUtcDate(Date.UTC(year, firstMonth + monthCount, 0)),
+    firstDate: `${firstMonth}-01`,
+    lastDate: addLocalDays(`${shiftMonth(firstMonth, monthCount)}-01`, -1),
   };
 }
 

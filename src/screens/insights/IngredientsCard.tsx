@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { FilterTerm } from '../../domain/browseCriteria';
 import type { IngredientUsage } from '../../domain/insights/insights';
 import { t } from '../../i18n';
 import { BarRow } from './BarRow';
@@ -18,7 +19,7 @@ interface IngredientsCardProps {
   /** Most used first. */
   ingredients: IngredientUsage[];
   totalSpellCount: number;
-  onSelect(ingredient: Pick<IngredientUsage, 'key' | 'label'>): void;
+  onSelect(ingredient: FilterTerm): void;
 }
 
 export function IngredientsCard({
