@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Button, ConfirmDialog } from '../../components';
+import { useActionAfterHide } from '../../components/useActionAfterHide';
 import { t } from '../../i18n';
 
 /** Asks before clearing the cards. `onRestart` unmounts the dialog, so it runs after the closing animation. */
@@ -8,24 +9,24 @@ export function RestartButton({
 }: {
   onRestart(): void;
 }): ReactElement {
-  const [dialogState, setDialogState] = useState<
-    'closed' | 'open' | 'confirmed'
-  >('closed');
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const closeDialog = (): void => setIsDialogVisible(false);
+  const { closeThenRun, onHidden } = useActionAfterHide(closeDialog);
   return (
     <>
       <Button
         variant="text"
         label={t('tarot.restart.action')}
-        onPress={() => setDialogState('open')}
+        onPress={() => setIsDialogVisible(true)}
       />
       <ConfirmDialog
-        isVisible={dialogState === 'open'}
+        isVisible={isDialogVisible}
         title={t('tarot.restart.title')}
         message={t('tarot.restart.message')}
         confirmLabel={t('tarot.restart.confirm')}
-        onClose={() => setDialogState('closed')}
-        onConfirm={() => setDialogState('confirmed')}
-        onHidden={() => dialogState === 'confirmed' && onRestart()}
+        onClose={closeDialog}
+        onConfirm={() => closeThenRun(onRestart)}
+        onHidden={onHidden}
       />
     </>
   );
