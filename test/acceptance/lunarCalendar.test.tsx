@@ -42,6 +42,12 @@ it('marks only the days that match the search', async () => {
   expect(listDayNumbers(/\d entr(y|ies)$/)).toEqual([14]);
 });
 
+it('does not offer the archived matches of other days', async () => {
+  await openCalendar();
+  await typeSearchText('rosemary');
+  expect(screen.queryByText('See 1 match in the archive')).toBeNull();
+});
+
 it('marks the exact new and full moon', async () => {
   await openCalendar();
   expect(listDayNumbers(/Exact/)).toEqual([7, 22]);

@@ -132,7 +132,10 @@ export function ListFooter({
               {summaries.length === 0 && (
                 <EmptyMessage criteria={criteria} counts={counts} />
               )}
-              <OtherMatchesButton status={status} counts={counts} />
+              {/* The counts cover every date, and the calendar lists one. */}
+              {!isCalendar && (
+                <OtherMatchesButton status={status} counts={counts} />
+              )}
             </>
           )
         }
