@@ -64,6 +64,7 @@ test('captures the filters', async ({ preview }) => {
 test('captures the calendar', async ({ preview }) => {
   await openFullBrowse(preview);
   await preview.pressControl('radio', 'Calendar');
+  await preview.captureScreenshot('browse-calendar-today');
   await preview.pressButton(/^Friday,? 22 January/);
   await preview.captureScreenshot('browse-calendar');
   await preview.pressButton(/Go to a date$/);

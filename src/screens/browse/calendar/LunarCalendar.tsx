@@ -26,15 +26,16 @@ export function LunarCalendar({
     () => computeCalendarDays(month, hemisphere),
     [month, hemisphere],
   );
-  // On a narrow phone the card extends into the gutter, so that each day keeps its touch target.
-  const marginHorizontal = Math.min(
-    0,
-    (width - MIN_CARD_WIDTH) / 2 - spacing.gutter,
-  );
+  // On a narrow phone the card drops its padding and extends into the gutter, so that each day keeps its touch target.
+  const spareInset = (width - MIN_CARD_WIDTH) / 2 - spacing.gutter;
+  const insetStyle =
+    spareInset < 0
+      ? { marginHorizontal: spareInset }
+      : { paddingHorizontal: Math.min(spareInset, spacing.sm) };
 
   return (
     <>
-      <Card style={[styles.card, { marginHorizontal }]}>
+      <Card style={[styles.card, insetStyle]}>
         <MonthNavigation
           selectedDate={selectedDate}
           today={today}
