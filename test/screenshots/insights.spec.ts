@@ -91,6 +91,7 @@ test('captures the 90-day limit', async ({ preview }) => {
   await captureSections(preview, 'insights-limited');
   await advanceMonths(preview, 3);
   await expect(preview.getVisibleText(/^Log at least/)).toBeVisible();
+  await preview.getVisibleText(/^Insights covers/).scrollIntoViewIfNeeded();
   await preview.captureScreenshot('insights-only-older');
 });
 
