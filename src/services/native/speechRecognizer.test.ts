@@ -31,6 +31,7 @@ jest.mock('expo', () => {
 
 const { events, calls } = nativeModule;
 const URI = 'file:///documents/journal/audio/a.wav';
+const PHRASE = 'Salt on the sill';
 
 beforeEach(() => {
   jest.useFakeTimers({ now: 0 });
@@ -93,6 +94,20 @@ it('skips the empty final result of iOS 18', () => {
   events.emit('result', { isFinal: false, results: [{ transcript: 'Salt' }] });
   events.emit('result', { isFinal: true, results: [] });
   expect(onResult.mock.calls).toEqual([[{ text: 'Salt', isFinal: false }]]);
+});
+
+it.each([
+  ['completes a phrase when the next result restarts', 'Then', [PHRASE]],
+  ['leaves a phrase open when the next result revises it', 'Salt the sill', []],
+])('%s', (_, nextText, expectedFinalTexts) => {
+  const { onResult } = startCapture();
+  for (const transcript of [PHRASE, nextText]) {
+    events.emit('result', { isFinal: false, results: [{ transcript }] });
+  }
+  const finalResults = onResult.mock.calls
+    .flat()
+    .filter(({ isFinal }) => isFinal);
+  expect(finalResults.map(({ text }) => text)).toEqual(expectedFinalTexts);
 });
 
 it('ignores the error that can follow a requested stop', async () => {

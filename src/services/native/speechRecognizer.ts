@@ -11,6 +11,7 @@ import {
   PROGRESS_INTERVAL_MS,
   type CaptureResult,
   type RecognitionOptions,
+  type RecognitionResult,
   type SpeechRecognizer,
 } from '../VoiceServices';
 import { appLifecycle } from './appLifecycle';
@@ -66,6 +67,7 @@ async function recordFile(
   const result: CaptureResult = { endReason: 'failed', durationSec: 0 };
   let startedAtMs: number | null = null;
   let level = 0;
+  let interimText = '';
   let endTimer: ReturnType<typeof setTimeout> | undefined;
 
   function startEndTimer(): void {
@@ -88,6 +90,15 @@ async function recordFile(
     }
   }
 
+  function reportResult({ text, isFinal }: RecognitionResult): void {
+    // After a silence, iOS 16 and early iOS 17 restart the text without a final result. A revision is rarely this much shorter.
+    if (text.length < interimText.length / 2) {
+      onResult({ text: interimText, isFinal: true });
+    }
+    interimText = isFinal ? '' : text;
+    onResult({ text, isFinal });
+  }
+
   // Android does not guarantee `volumechange` events, so a timer reports progress.
   const progressTimer = setInterval(() => {
     if (startedAtMs !== null && !signal.aborted) {
@@ -107,7 +118,7 @@ async function recordFile(
     }),
     speechModule.addListener('result', ({ results, isFinal }) => {
       if (results.length > 0) {
-        onResult({ text: results[0].transcript, isFinal });
+        reportResult({ text: results[0].transcript, isFinal });
       }
     }),
     speechModule.addListener('error', ({ error }) => {
