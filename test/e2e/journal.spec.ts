@@ -1,7 +1,8 @@
 import {
-  dragStep,
+  dragHandle,
   drawStroke,
   getSigilDrawing,
+  getStepHandle,
 } from '../support/pointerGestures';
 import { expect, test } from '../support/preview';
 
@@ -11,6 +12,14 @@ const ZIGZAG = [
   [0.6, 0.8],
   [0.8, 0.2],
 ];
+
+async function fillNewRitual(preview, stepTexts: string[]) {
+  await preview.openNewEditor('Ritual');
+  for (const [index, text] of stepTexts.entries()) {
+    await preview.pressButton('Add step');
+    await preview.typeText(`Step ${index + 1}`, text);
+  }
+}
 
 test('a sigil drawn with the pointer is found after a reload', async ({
   preview,
@@ -41,13 +50,14 @@ test('a tap on the canvas makes a dot', async ({ preview }) => {
 });
 
 test('a ritual step can be dragged into order', async ({ preview }) => {
-  await preview.openNewEditor('Ritual');
-  for (const [index, text] of ['Sweep', 'Weave', 'Light'].entries()) {
-    await preview.pressButton('Add step');
-    await preview.typeText(`Step ${index + 1}`, text);
-  }
+  await fillNewRitual(preview, ['Sweep', 'Weave', 'Light']);
 
-  await dragStep(preview, 3, 1);
+  await dragHandle(
+    preview,
+    getStepHandle(preview, 3),
+    getStepHandle(preview, 1),
+  );
+  await preview.page.mouse.up();
   await preview.pressButton('Save ritual');
 
   await expect(preview.app.getByRole('checkbox')).toContainText([
@@ -55,6 +65,22 @@ test('a ritual step can be dragged into order', async ({ preview }) => {
     'Sweep',
     'Weave',
   ]);
+});
+
+test('a ritual step held at the bottom edge scrolls the page', async ({
+  preview,
+}) => {
+  await fillNewRitual(preview, Array(8).fill('Breathe'));
+  await preview.pressControl('radio', 'Yule');
+  await expect(preview.getVisibleText('Add step')).not.toBeInViewport();
+
+  await dragHandle(
+    preview,
+    getStepHandle(preview, 1),
+    preview.getVisibleText('Save ritual'),
+  );
+
+  await expect(preview.getVisibleText('Add step')).toBeInViewport();
 });
 
 test('a quick note takes typing as soon as it opens', async ({ preview }) => {

@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test';
 import type { Preview } from './preview';
 
 // Longer than the delay after which a held handle starts a drag.
@@ -29,22 +30,25 @@ export async function drawStroke(
   await mouse.up();
 }
 
-/** Drags a ritual step by its handle. Steps are numbered from 1. */
-export async function dragStep(
-  { app, page }: Preview,
-  fromNumber: number,
-  toNumber: number,
+/** Steps are numbered from 1. */
+export function getStepHandle({ app }: Preview, stepNumber: number) {
+  return app.getByRole('button', {
+    name: `Move or remove step ${stepNumber}`,
+    exact: true,
+  });
+}
+
+/** Drags `handle` to the vertical centre of `target`, and leaves the mouse button pressed. */
+export async function dragHandle(
+  { page }: Preview,
+  handle: Locator,
+  target: Locator,
 ) {
-  const getHandle = number =>
-    app.getByRole('button', {
-      name: `Move or remove step ${number}`,
-      exact: true,
-    });
-  await getHandle(fromNumber).hover();
-  const { x, y, width, height } = await getHandle(toNumber).boundingBox();
+  await handle.hover();
+  const { x, width } = await handle.boundingBox();
+  const { y, height } = await target.boundingBox();
   await page.mouse.down();
   await page.waitForTimeout(HOLD_DURATION_MS);
   await page.mouse.move(x + width / 2, y + height / 2, { steps: 20 });
   await page.waitForTimeout(HOLD_DURATION_MS);
-  await page.mouse.up();
 }
