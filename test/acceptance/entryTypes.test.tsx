@@ -12,6 +12,7 @@ import {
   listStoredEntries,
   restartAndOpenEntry,
 } from './journalSteps';
+import { startRecording } from './voiceSteps';
 
 describe.each([
   {
@@ -31,6 +32,7 @@ describe.each([
     typeName: 'Sigil',
     fieldLabel: 'Activation notes',
     saveLabel: 'Save sigil',
+    addRequiredContent: () => drawStrokes(1),
   },
   {
     type: 'note',
@@ -38,13 +40,23 @@ describe.each([
     fieldLabel: 'Note',
     saveLabel: 'Done',
   },
-])('a $type entry', ({ type, typeName, fieldLabel, saveLabel }) => {
+  {
+    type: 'voice',
+    typeName: 'Voice Note',
+    fieldLabel: 'Transcript 1',
+    saveLabel: 'Save voice note',
+    async addRequiredContent(services) {
+      await startRecording(services);
+      await pressButton('Stop recording');
+    },
+  },
+])('a $type entry', editor => {
+  const { type, typeName, fieldLabel, saveLabel } = editor;
+
   async function renderAppWithEntry(initialServices?) {
     const services = await renderApp(initialServices);
     await openNewEditor(typeName);
-    if (type === 'sigil') {
-      await drawStrokes(1);
-    }
+    await editor.addRequiredContent?.(services);
     await typeText(fieldLabel, 'First words');
     await pressButton(saveLabel);
     return services;

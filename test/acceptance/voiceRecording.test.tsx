@@ -99,6 +99,13 @@ describe('a voice entry', () => {
     );
   });
 
+  it('shows the limit for a transcript that is too long', async () => {
+    await renderAppWhileRecording();
+    await pressButton('Stop recording');
+    await typeText('Transcript 1', 'a'.repeat(20_001));
+    expect(screen.getByText(/20,000 characters or fewer/)).toBeOnTheScreen();
+  });
+
   it('cannot be saved after its recording is removed', async () => {
     await renderAppWhileRecording();
     await pressButton('Stop recording');
