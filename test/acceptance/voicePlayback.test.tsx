@@ -65,6 +65,40 @@ describe('the player', () => {
     expect(screen.getByText(/audio file is missing/)).toBeOnTheScreen();
     expect(screen.getByText(DICTATED_TEXT)).toBeOnTheScreen();
   });
+
+  it('reports a file that cannot be played', async () => {
+    const { voice } = await renderAppWithVoiceEntry();
+    voice.player.shouldFail = true;
+    await pressButton('Play voice note 1');
+    expect(screen.getByText(/couldn’t be played/)).toBeOnTheScreen();
+  });
+});
+
+describe('a note whose first segment is missing', () => {
+  async function renderAppWithMissingSegment() {
+    const services = await renderAppWhileRecording();
+    await pressButton('Pause recording');
+    await services.files.deletePath(AUDIO_DIRECTORY);
+    await pressButton('Resume recording');
+    await advanceClock(services, 2_000);
+    await pressButton('Stop recording');
+    await pressButton('Save voice note');
+    return services;
+  }
+
+  it('says that a part is missing', async () => {
+    await renderAppWithMissingSegment();
+    expect(screen.getByText(/^Part of this recording/)).toBeOnTheScreen();
+  });
+
+  it('plays the remaining segment', async () => {
+    const services = await renderAppWithMissingSegment();
+    await pressButton('Play voice note 1');
+    await advanceClock(services, 1_000);
+    expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+      text: '0:01 of 0:02',
+    });
+  });
 });
 
 describe('editing a transcript on Entry detail', () => {
@@ -81,6 +115,15 @@ describe('editing a transcript on Entry detail', () => {
     await typeText('Transcript 1', 'a'.repeat(20_001));
     await pressButton('Done');
     expect(screen.getByText(/20,000 characters or fewer/)).toBeOnTheScreen();
+  });
+
+  it('shows the text that the entry editor saved meanwhile', async () => {
+    await renderAppWithVoiceEntry();
+    await pressButton('Edit transcript 1');
+    await pressButton('Edit entry');
+    await typeText('Transcript 1', 'Newer words');
+    await pressButton('Save voice note');
+    expect(screen.getByText('Newer words')).toBeOnTheScreen();
   });
 
   it('keeps the text in the field when the write fails', async () => {

@@ -1,12 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../components';
 import { listTranscriptIssues, type AudioNote } from '../../domain/audioNote';
 import { useAutosave } from '../../hooks/form/useAutosave';
 import { useRunOperation } from '../../hooks/useRunOperation';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { t } from '../../i18n';
 import { formatIssue } from '../../i18n/formatIssue';
 import { deleteAudioNote, updateTranscript } from '../../operations/audioNotes';
+import { useStackNavigation } from '../shared/useStackNavigation';
 import { TranscriptField, TranscriptText } from './Transcript';
 import { VoiceNoteCard } from './VoiceNoteCard';
 
@@ -21,6 +23,7 @@ function TranscriptEditor({
   number,
   onDone,
 }: NoteProps & { onDone(): void }): ReactElement {
+  const navigation = useStackNavigation();
   const runOperation = useRunOperation();
   const [transcript, setTranscript] = useState(note.transcript);
   const [error] = listTranscriptIssues(transcript).map(formatIssue);
@@ -32,6 +35,17 @@ function TranscriptEditor({
     );
   }
   useAutosave(transcript, saveTranscript);
+
+  const finishEditing = useStableCallback(async () => {
+    if (await saveTranscript()) {
+      onDone();
+    }
+  });
+  // The entry editor can change the transcript, and an open field would then overwrite it.
+  useEffect(
+    () => navigation.addListener('blur', finishEditing),
+    [navigation, finishEditing],
+  );
 
   return (
     <>
@@ -45,7 +59,7 @@ function TranscriptEditor({
       <Button
         variant="compact"
         label={t('common.done')}
-        onPress={async () => (await saveTranscript()) && onDone()}
+        onPress={finishEditing}
         style={styles.doneButton}
       />
     </>
