@@ -44,11 +44,47 @@ test('captures the recorder’s faults', async ({ preview }) => {
   await preview.captureScreenshot('voice-no-transcription');
   await preview.pressPanelButton('Incoming call');
   await preview.captureScreenshot('voice-interrupted');
+  await preview.panel.getByLabel('Microphone busy').check();
+  await preview.pressButton('Resume recording');
+  await preview.captureScreenshot('voice-microphone-failed');
   await preview.panel.getByLabel('No space for audio').check();
   await preview.pressButton('Resume recording');
   await preview.captureScreenshot('voice-storage-full');
   await preview.pressButton('Finish recording');
   await preview.captureScreenshot('voice-editor-no-transcription');
+});
+
+test('captures the ten-minute limit and the transcript limit', async ({
+  preview,
+}) => {
+  await preview.openNewEditor('Voice Note');
+  await recordForSeconds(preview);
+  await preview.pressPanelButton('+1 hour');
+  await preview.captureScreenshot('voice-limit');
+  await preview.pressButton('Finish recording');
+  await preview.pressButton('Save voice note');
+  await expect(preview.getVisibleText('Edit entry')).toBeVisible();
+  await preview.captureScreenshot('voice-detail-long');
+  await preview.pressButton('Edit entry');
+  await preview.typeText('Transcript 1', 'Crows again. '.repeat(1600));
+  await preview.pressButton('Save voice note');
+  await preview.captureScreenshot('voice-editor-over-limit');
+});
+
+test('captures the player’s faults', async ({ preview }) => {
+  await preview.openNewEditor('Voice Note');
+  await recordForSeconds(preview);
+  await preview.pressButton('Pause recording');
+  await preview.pressPanelButton('Delete audio files');
+  await preview.pressButton('Resume recording');
+  await preview.pressPanelButton('+14 seconds');
+  await preview.pressButton('Stop recording');
+  await preview.pressButton('Save voice note');
+  await expect(preview.getVisibleText('Edit entry')).toBeVisible();
+  await preview.captureScreenshot('voice-detail-partly-missing');
+  await preview.panel.getByLabel('Fail playback').check();
+  await preview.pressButton('Play voice note 1');
+  await preview.captureScreenshot('voice-detail-playback-failed');
 });
 
 test('captures voice notes attached to a spell', async ({ preview }) => {
