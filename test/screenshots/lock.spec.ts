@@ -67,7 +67,7 @@ test('captures Privacy and Credits', async ({ preview }) => {
   await preview.pressButton('Settings');
   await preview.pressButton('Your privacy');
   await preview.captureScreenshot('privacy');
-  await preview.scrollToHeading('Diagnostics are anonymous');
+  await preview.getVisibleText(/^There is no bin/).scrollIntoViewIfNeeded();
   await preview.captureScreenshot('privacy-end');
   await preview.pressButton('Back');
   await preview.pressButton('Credits');
