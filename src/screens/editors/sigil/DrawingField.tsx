@@ -1,8 +1,12 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FieldError, type FieldProps } from '../../../components';
-import type { SigilStroke } from '../../../domain/entry/sigil';
+import { AppText, FieldError, type FieldProps } from '../../../components';
+import {
+  MAX_STROKE_COUNT,
+  type SigilStroke,
+} from '../../../domain/entry/sigil';
 import { useFittedSize } from '../../../hooks/useFittedSize';
+import { t } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { DEFAULT_STROKE_WIDTH, DrawingToolbar } from './DrawingToolbar';
 import { ShapeMenu } from './ShapeMenu';
@@ -17,12 +21,21 @@ export const DrawingField = memo(function DrawingField(
   const size = useFittedSize(MAX_CANVAS_SIZE);
   const history = useStrokeHistory(field);
   const [strokeWidth, setStrokeWidth] = useState(DEFAULT_STROKE_WIDTH);
+  const fieldError = field.error ? <FieldError message={field.error} /> : null;
   return (
     <View style={[styles.field, { width: size }]}>
       <SigilCanvas
         strokes={field.value}
         size={size}
         strokeWidth={strokeWidth}
+        // A failed save scrolls to the message, which must leave the whole canvas visible.
+        prompt={
+          fieldError ?? (
+            <AppText variant="quote" color="textSecondary" align="center">
+              {t('sigil.canvasPrompt')}
+            </AppText>
+          )
+        }
         onStrokeEnd={history.addStrokes}
       />
       <ShapeMenu
@@ -37,7 +50,7 @@ export const DrawingField = memo(function DrawingField(
         strokeWidth={strokeWidth}
         onStrokeWidthChange={setStrokeWidth}
       />
-      {field.error ? <FieldError message={field.error} /> : null}
+      {field.value.length > MAX_STROKE_COUNT && fieldError}
     </View>
   );
 });

@@ -8,7 +8,6 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
-import { AppText } from '../../../components';
 import { SigilFrame } from '../../../components/SigilFrame';
 import {
   createStrokePath,
@@ -17,7 +16,6 @@ import {
   SIGIL_VIEW_SIZE,
 } from '../../../components/sigilPath';
 import type { SigilPoint, SigilStroke } from '../../../domain/entry/sigil';
-import { t } from '../../../i18n';
 import { colors, radii, spacing } from '../../../theme';
 import { appendPoint, convertToSigilPoint } from './strokePoints';
 
@@ -27,6 +25,8 @@ interface SigilCanvasProps {
   strokes: SigilStroke[];
   size: number;
   strokeWidth: number;
+  /** Shown in the centre while the canvas is empty. */
+  prompt: ReactElement;
   /** Must be stable between renders. */
   onStrokeEnd(stroke: SigilStroke): void;
 }
@@ -36,6 +36,7 @@ export function SigilCanvas({
   strokes,
   size,
   strokeWidth,
+  prompt,
   onStrokeEnd,
 }: SigilCanvasProps): ReactElement {
   const activePoints = useSharedValue<SigilPoint[]>([]);
@@ -106,9 +107,7 @@ export function SigilCanvas({
           <Animated.View
             style={[StyleSheet.absoluteFill, styles.prompt, promptStyle]}
           >
-            <AppText variant="quote" color="textSecondary" align="center">
-              {t('sigil.canvasPrompt')}
-            </AppText>
+            {prompt}
           </Animated.View>
         )}
       </View>
