@@ -14,7 +14,7 @@ export type NoteInput = EntryInput<'note'>;
 /** `empty`: a new note has no content, so nothing is stored. `draft`: the note is over a limit, so a draft holds it. */
 export type NoteWriteResult = 'empty' | 'saved' | 'draft';
 
-export type WriteNote = (
+type WriteNote = (
   values: NoteInput,
   defaultTitle: string,
 ) => Promise<NoteWriteResult>;

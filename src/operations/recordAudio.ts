@@ -21,7 +21,7 @@ export type RecordingEndReason =
   CaptureResult['endReason'] | 'limitReached' | 'storageFull';
 
 /** `onProgress` reports the duration of the current segment. */
-export interface RecordAudioOptions extends CaptureOptions {
+interface RecordAudioOptions extends CaptureOptions {
   maxDurationSec: number;
   onSegmentStart(isTranscribing: boolean): void;
   onResult(result: RecognitionResult): void;

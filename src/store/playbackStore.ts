@@ -9,7 +9,7 @@ import { playSegments } from '../operations/playSegments';
 export type PlayableNote = Pick<AudioNoteInput, 'id' | 'segments'>;
 
 /** At most one note plays. The other values describe the note with `audioNoteId`. */
-export interface PlaybackState {
+interface PlaybackState {
   audioNoteId: string | null;
   status: 'paused' | 'playing' | 'failed';
   positionSec: number;

@@ -19,10 +19,9 @@ import type {
   RecognitionResult,
 } from '../services/VoiceServices';
 
-export const LEVEL_HISTORY_LENGTH = 52;
+const LEVEL_HISTORY_LENGTH = 52;
 
-export type RecorderStatus =
-  'idle' | 'starting' | 'recording' | 'pausing' | 'paused';
+type RecorderStatus = 'idle' | 'starting' | 'recording' | 'pausing' | 'paused';
 
 /** Why a recording paused without the user's asking. */
 export type RecorderNotice = Exclude<RecordingEndReason, 'stopped'>;
@@ -41,7 +40,7 @@ interface RecorderValues {
   interimText: string;
 }
 
-export interface RecorderState extends RecorderValues {
+interface RecorderState extends RecorderValues {
   /** Starts or resumes. The microphone permission must be granted. */
   startRecording(): void;
   /** Resolves once the current segment has been passed to `onNoteChange`. */
@@ -54,7 +53,7 @@ export interface RecorderState extends RecorderValues {
 export type RecorderStore = StoreApi<RecorderState>;
 
 /** The receiver owns the note's files from the first `onNoteChange`. */
-export interface RecorderListener {
+interface RecorderListener {
   onNoteChange(note: AudioNoteInput): void;
   onNoteDiscard(note: AudioNoteInput): void;
 }

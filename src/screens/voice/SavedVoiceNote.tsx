@@ -14,13 +14,13 @@ import { VoiceNoteCard } from './VoiceNoteCard';
 
 interface NoteProps {
   note: AudioNote;
-  number: number;
+  noteNumber: number;
 }
 
 /** Saves while the user types, so that the lock or a process kill loses no text. */
 function TranscriptEditor({
   note,
-  number,
+  noteNumber,
   onDone,
 }: NoteProps & { onDone(): void }): ReactElement {
   const navigation = useStackNavigation();
@@ -50,7 +50,7 @@ function TranscriptEditor({
   return (
     <>
       <TranscriptField
-        number={number}
+        noteNumber={noteNumber}
         autoFocus
         value={transcript}
         error={error}
@@ -68,7 +68,7 @@ function TranscriptEditor({
 
 export function SavedVoiceNote({
   note,
-  number,
+  noteNumber,
   isRemovable,
 }: NoteProps & { isRemovable: boolean }): ReactElement {
   const runOperation = useRunOperation();
@@ -84,7 +84,7 @@ export function SavedVoiceNote({
   return (
     <VoiceNoteCard
       note={note}
-      number={number}
+      noteNumber={noteNumber}
       onRemove={isRemovable ? removeNote : undefined}
       action={
         !isEditing && (
@@ -92,7 +92,7 @@ export function SavedVoiceNote({
             icon="pencil-outline"
             iconSize={20}
             color="accent"
-            label={t('voice.note.editTranscript', { number })}
+            label={t('voice.note.editTranscript', { noteNumber })}
             onPress={() => setIsEditing(true)}
           />
         )
@@ -101,7 +101,7 @@ export function SavedVoiceNote({
       {isEditing ? (
         <TranscriptEditor
           note={note}
-          number={number}
+          noteNumber={noteNumber}
           onDone={() => setIsEditing(false)}
         />
       ) : (

@@ -44,12 +44,15 @@ export function TranscriptText({ text }: { text: string }): ReactElement {
 }
 
 export function TranscriptField({
-  number,
+  noteNumber,
   ...fieldProps
-}: FieldProps<string> & { number: number; autoFocus?: boolean }): ReactElement {
+}: FieldProps<string> & {
+  noteNumber: number;
+  autoFocus?: boolean;
+}): ReactElement {
   return (
     <TextField
-      label={t('voice.note.transcript', { number })}
+      label={t('voice.note.transcript', { noteNumber })}
       isLabelHidden
       placeholder={t('voice.note.transcriptPlaceholder')}
       minLineCount={2}

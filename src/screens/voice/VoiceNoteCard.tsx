@@ -17,7 +17,7 @@ import { NotePlayer } from './player/NotePlayer';
 interface VoiceNoteCardProps {
   note: AudioNoteInput;
   /** The note's position in its list, from 1. It distinguishes the labels of its controls. */
-  number: number;
+  noteNumber: number;
   /** A control beside the remove button. */
   action?: ReactNode;
   /** Called after a confirmation. Without it the note cannot be removed. */
@@ -28,7 +28,7 @@ interface VoiceNoteCardProps {
 
 export function VoiceNoteCard({
   note,
-  number,
+  noteNumber,
   action,
   onRemove,
   children,
@@ -38,7 +38,11 @@ export function VoiceNoteCard({
   return (
     <Card style={styles.card}>
       <View style={styles.content}>
-        <NotePlayer id={note.id} segments={note.segments} number={number} />
+        <NotePlayer
+          id={note.id}
+          segments={note.segments}
+          noteNumber={noteNumber}
+        />
         {children}
       </View>
       <View style={styles.footer}>
@@ -52,7 +56,7 @@ export function VoiceNoteCard({
               icon="trash-can-outline"
               iconSize={20}
               color="textSecondary"
-              label={t('voice.note.remove', { number })}
+              label={t('voice.note.remove', { noteNumber })}
               onPress={() => setIsConfirmingRemoval(true)}
             />
             <ConfirmDialog

@@ -31,11 +31,11 @@ export const VoiceNotesField = memo(function VoiceNotesField(
           <VoiceNoteCard
             key={note.id}
             note={note}
-            number={index + 1}
+            noteNumber={index + 1}
             onRemove={() => onChange(value.filter(({ id }) => id !== note.id))}
           >
             <TranscriptField
-              number={index + 1}
+              noteNumber={index + 1}
               value={note.transcript}
               error={itemErrors?.[index]}
               onChange={transcript => changeTranscript(note.id, transcript)}

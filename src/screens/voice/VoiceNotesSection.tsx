@@ -27,7 +27,7 @@ export function VoiceNotesSection({
         <SavedVoiceNote
           key={note.id}
           note={note}
-          number={index + 1}
+          noteNumber={index + 1}
           isRemovable={areNotesRemovable}
         />
       ))}

@@ -21,7 +21,7 @@ import { deleteAudioFiles } from '../../../operations/deleteAudioFiles';
 import { recordFailure } from '../../../operations/OperationContext';
 import { formatDefaultTitle } from '../frame/editorText';
 
-export type NoteStatus = NoteWriteResult | 'failed';
+type NoteStatus = NoteWriteResult | 'failed';
 
 export interface NoteForm extends FormFields<NoteInput> {
   /** The result of the latest write. */

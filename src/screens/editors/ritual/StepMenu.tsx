@@ -51,7 +51,7 @@ export function StepMenu({
 
   return (
     <ActionSheet
-      title={t('ritual.stepLabel', { number: index + 1 })}
+      title={t('ritual.stepLabel', { stepNumber: index + 1 })}
       actions={actions.filter(action => action !== false)}
       {...sheetProps}
     />

@@ -44,8 +44,8 @@ export const StepRow = memo(function StepRow({
   const { haptics } = useServices();
   // Sortable delivers `step` one commit late, which would move the caret of a controlled input.
   const [text, setText] = useState(step.text);
-  const number = index + 1;
-  const name = t('ritual.stepLabel', { number });
+  const stepNumber = index + 1;
+  const name = t('ritual.stepLabel', { stepNumber });
 
   function updateText(nextText: string): void {
     setText(nextText);
@@ -57,7 +57,7 @@ export const StepRow = memo(function StepRow({
       <View style={styles.row}>
         <PressTarget
           role="checkbox"
-          aria-label={t('ritual.stepDone', { number })}
+          aria-label={t('ritual.stepDone', { stepNumber })}
           aria-checked={step.done}
           onPress={() => updateItem(index, { ...step, done: !step.done })}
           style={styles.checkbox}
@@ -84,7 +84,7 @@ export const StepRow = memo(function StepRow({
               icon="drag-horizontal-variant"
               iconSize={20}
               color="textSecondary"
-              label={t('ritual.moveStep', { number })}
+              label={t('ritual.moveStep', { stepNumber })}
               onPress={() => onOpenMenu(index)}
               // A long press starts the drag. Handling it also suppresses `onPress` on release.
               delayLongPress={DRAG_DELAY_MS}

@@ -29,9 +29,9 @@ function useExistingSegments(segments: AudioSegment[]): AudioSegment[] {
   return data;
 }
 
-function AudioProblem({ message }: { message: string }): ReactElement {
+function AudioError({ message }: { message: string }): ReactElement {
   return (
-    <View style={styles.problem}>
+    <View style={styles.error}>
       <Icon name="volume-off" color="danger" />
       <AppText
         variant="label"
@@ -48,8 +48,8 @@ function AudioProblem({ message }: { message: string }): ReactElement {
 export const NotePlayer = memo(function NotePlayer({
   id,
   segments,
-  number,
-}: PlayableNote & { number: number }): ReactElement {
+  noteNumber,
+}: PlayableNote & { noteNumber: number }): ReactElement {
   const { playback } = useAppRuntime().stores;
   const { playNote, seekNote, pausePlayback } = playback.getState();
   const status = useAppStore('playback', state =>
@@ -63,7 +63,7 @@ export const NotePlayer = memo(function NotePlayer({
 
   const durationSec = sumDurationSec(note.segments);
   if (durationSec === 0) {
-    return <AudioProblem message={t('voice.player.missing')} />;
+    return <AudioError message={t('voice.player.missing')} />;
   }
 
   const isPlaying = status === 'playing';
@@ -73,25 +73,23 @@ export const NotePlayer = memo(function NotePlayer({
         <IconButton
           icon={isPlaying ? 'pause' : 'play'}
           label={t(isPlaying ? 'voice.player.pause' : 'voice.player.play', {
-            number,
+            noteNumber,
           })}
           color="onAccent"
           onPress={isPlaying ? pausePlayback : () => playNote(note)}
           style={styles.playButton}
         />
         <SeekBar
-          label={t('voice.player.position', { number })}
+          label={t('voice.player.position', { noteNumber })}
           positionSec={positionSec}
           durationSec={durationSec}
           onSeek={targetSec => seekNote(note, targetSec)}
         />
       </View>
       {note.segments.length < segments.length && (
-        <AudioProblem message={t('voice.player.partlyMissing')} />
+        <AudioError message={t('voice.player.partlyMissing')} />
       )}
-      {status === 'failed' && (
-        <AudioProblem message={t('voice.player.failed')} />
-      )}
+      {status === 'failed' && <AudioError message={t('voice.player.failed')} />}
     </>
   );
 });
@@ -99,6 +97,6 @@ export const NotePlayer = memo(function NotePlayer({
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.gutter },
   playButton: { backgroundColor: colors.accent },
-  problem: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  error: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   message: { flex: 1 },
 });
