@@ -6,6 +6,10 @@ jest.mock('react-native-keyboard-controller', () =>
 
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./ModalMock'));
 
+jest.mock('react-native/Libraries/Components/ScrollView/ScrollView', () =>
+  require('./ScrollViewMock'),
+);
+
 // react-native-modal uses InteractionManager. docs/building.md lists it as an upgrade blocker.
 const printWarning = console.warn;
 console.warn = (message, ...details) => {
