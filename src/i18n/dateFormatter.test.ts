@@ -20,6 +20,34 @@ it('follows the date order and clock of the locale', () => {
   ).toMatch(/^January 18, 2027, 9:05\sPM$/);
 });
 
+describe('when the engine formats h23 as h24', () => {
+  const { DateTimeFormat } = Intl;
+
+  beforeEach(() =>
+    jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation(
+        (languageTag, options) =>
+          new DateTimeFormat(languageTag, { ...options, hourCycle: 'h24' }),
+      ),
+  );
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each([
+    ['en-GB', '00:24'],
+    ['fi-FI', '00.24'],
+    ['fa-IR', '00:24'],
+  ])(
+    'prints the hour after midnight as 00 in %s',
+    (languageTag, expectedText) => {
+      const { formatDate } = createDateFormatter(languageTag, true);
+      expect(formatDate(new Date('2027-01-18T00:24:00Z'), 'time')).toBe(
+        expectedText,
+      );
+    },
+  );
+});
+
 it('names the previous calendar day', () => {
   expect(
     british.formatRelativeDateTime(new Date('2027-01-17T23:30:00Z'), NOW),

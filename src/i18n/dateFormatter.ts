@@ -58,10 +58,15 @@ export function createDateFormatter(
     formats[style] ??= new Intl.DateTimeFormat(languageTag, {
       ...DATE_STYLES[style],
       calendar: 'gregory',
+      numberingSystem: 'latn',
       hourCycle: uses24HourClock ? 'h23' : 'h12',
       timeZone: 'UTC',
     });
-    return formats[style].format(getWallClockTime(convertToOccurrence(value)));
+    const text = formats[style].format(
+      getWallClockTime(convertToOccurrence(value)),
+    );
+    // Hermes on Android formats h23 as h24, which prints 00:30 as 24:30.
+    return style === 'time' ? text.replace(/^24/, '00') : text;
   }
 
   function formatRecentDate(
