@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import {
   addEntry,
@@ -55,6 +55,25 @@ it('creates one entry for a double tap on Save', async () => {
     countRows(services, 'entries'),
     countRows(services, 'follow_ups'),
   ]).toEqual([1, 1]);
+});
+
+it('links one entry for a double tap in the link picker', async () => {
+  const context = await openTestJournal();
+  await addEntry(context, 'dream', { title: 'Dream 1' });
+  await addEntry(context, 'dream', { title: 'Dream 2' });
+  await renderApp(context.services);
+  await fillNewSpell();
+  await pressButton(/Link an entry/);
+  const pressFirstCandidate = () =>
+    act(async () =>
+      fireEvent.press(screen.getAllByRole('button', { name: /^Dream/ })[0]),
+    );
+  await pressFirstCandidate();
+  await pressFirstCandidate();
+  await actAndSettle();
+  expect(screen.getAllByRole('button', { name: /^Remove Dream/ }).length).toBe(
+    1,
+  );
 });
 
 describe('follow-up picker', () => {

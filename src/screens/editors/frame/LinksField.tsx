@@ -43,8 +43,11 @@ export const LinksField = memo(function LinksField({
   }
 
   function addLink(linkedId: string): void {
-    setIsPickerVisible(false);
-    onChange([...value, linkedId]);
+    // The sheet still receives taps while it closes.
+    if (isPickerVisible) {
+      setIsPickerVisible(false);
+      onChange([...value, linkedId]);
+    }
   }
 
   return (
