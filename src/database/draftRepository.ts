@@ -30,16 +30,14 @@ export async function findDraft<Values>(
   };
 }
 
-/** Returns the most recently changed drafts. */
+/** Returns every draft, most recently changed first. */
 export async function listDraftSummaries(
   executor: SqlExecutor,
-  limit: number,
 ): Promise<DraftSummary[]> {
   const rows = await executor.execute<Record<keyof DraftSummary, string>>(
     `SELECT target, coalesce(nullif(trim(form_values ->> 'title'), ''), entries.title, '') AS title
      FROM drafts LEFT JOIN entries ON entries.id = drafts.entry_id
-     ORDER BY drafts.updated_at DESC LIMIT ?`,
-    [limit],
+     ORDER BY drafts.updated_at DESC`,
   );
   return rows.map(row => ({ ...row, target: JSON.parse(row.target) }));
 }

@@ -9,7 +9,6 @@ import {
   listScheduledFollowUps,
 } from './followUpRepository';
 
-const MAX_DRAFT_COUNT = 3;
 /** Counting stops here, so Home's load time does not grow with a backlog. */
 export const MAX_DUE_COUNT = 50;
 
@@ -49,6 +48,6 @@ export async function loadHomeOverview(
     }),
     hasMoreFollowUps: groups.some(group => group.length > followUpLimit),
     dueCount: await countDueSpells(executor, MAX_DUE_COUNT),
-    drafts: await listDraftSummaries(executor, MAX_DRAFT_COUNT),
+    drafts: await listDraftSummaries(executor),
   };
 }

@@ -38,6 +38,17 @@ it('opens an empty editor when the kept draft is discarded', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
 });
 
+it('lists every kept draft on Home', async () => {
+  await renderApp();
+  for (const typeName of ['Spell', 'Ritual', 'Dream', 'Sigil']) {
+    await openNewEditor(typeName);
+    await typeText('Title', typeName);
+    await pressButton('Close');
+    await pressButton('Keep draft');
+  }
+  expect(screen.getAllByRole('button', { name: / draft$/ }).length).toBe(4);
+});
+
 it('schedules nothing for a draft', async () => {
   expect((await closeFilledEditor('Keep draft')).scheduler.pending.size).toBe(
     0,
