@@ -84,17 +84,24 @@ describe('reviewing while the same spell is being edited', () => {
     await typeText('Title', 'Edited title');
     await tapFirstNotification(services);
     await submitReview();
-    await pressButton('Back');
     return services;
   }
 
   it('returns to the editor with its text', async () => {
     await reviewDuringEdit();
+    await pressButton('Back');
+    expect(screen.getByDisplayValue('Edited title')).toBeOnTheScreen();
+  });
+
+  it('returns to the same editor when Edit is chosen again', async () => {
+    await reviewDuringEdit();
+    await chooseEntryAction('Edit');
     expect(screen.getByDisplayValue('Edited title')).toBeOnTheScreen();
   });
 
   it('leaves the follow-up reviewed after the edit is saved', async () => {
     const services = await reviewDuringEdit();
+    await pressButton('Back');
     await pressButton('Save spell');
     expect(listFollowUpRows(services)).toMatchObject([{ state: 'reviewed' }]);
   });

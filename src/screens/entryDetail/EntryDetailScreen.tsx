@@ -16,7 +16,7 @@ import { useJournalQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
 import type { StackScreenProps } from '../../navigation/routes';
 import { MissingEntry } from '../shared/EntryRecordGate';
-import { useStackNavigation } from '../shared/useStackNavigation';
+import { openEditor, useStackNavigation } from '../shared/useStackNavigation';
 import { TarotDetail } from '../tarot/TarotDetail';
 import { VoiceDetail } from '../voice/VoiceDetail';
 import { VoiceNotesSection } from '../voice/VoiceNotesSection';
@@ -79,7 +79,7 @@ function PrimaryAction({ entry }: { entry: Entry }): ReactElement {
       variant="secondary"
       label={t('entry.editEntry')}
       onPress={() =>
-        navigation.navigate('Editor', { type: entry.type, entryId: entry.id })
+        openEditor(navigation, { type: entry.type, entryId: entry.id })
       }
     />
   );

@@ -11,7 +11,7 @@ import { useRunOperation } from '../../hooks/useRunOperation';
 import { t } from '../../i18n';
 import { deleteEntry } from '../../operations/deleteEntry';
 import { setEntryArchived } from '../../operations/setEntryArchived';
-import { useStackNavigation } from '../shared/useStackNavigation';
+import { openEditor, useStackNavigation } from '../shared/useStackNavigation';
 import { useShareEntry } from './share/useShareEntry';
 
 export function EntryMenu({ record }: { record: EntryRecord }): ReactElement {
@@ -49,14 +49,13 @@ export function EntryMenu({ record }: { record: EntryRecord }): ReactElement {
   const castAgainAction: SheetAction = {
     label: t('entry.actions.castAgain'),
     icon: 'candle',
-    onPress: () =>
-      navigation.navigate('Editor', { type, sourceEntryId: entryId }),
+    onPress: () => openEditor(navigation, { type, sourceEntryId: entryId }),
   };
   const actions: SheetAction[] = [
     {
       label: t('entry.actions.edit'),
       icon: 'pencil-outline',
-      onPress: () => navigation.navigate('Editor', { type, entryId }),
+      onPress: () => openEditor(navigation, { type, entryId }),
     },
     ...(type === 'spell' ? [castAgainAction] : []),
     {
