@@ -35,15 +35,13 @@ export function EntryMenu({ record }: { record: EntryRecord }): ReactElement {
     );
   }
 
-  async function confirmDeletion(): Promise<void> {
-    if (
-      await runOperation(
-        context => deleteEntry(context, entryId),
-        t('entry.deletedMessage'),
-      )
-    ) {
-      navigation.goBack();
-    }
+  // Leaves first, or the page would report a missing entry while files and reminders are removed.
+  function confirmDeletion(): void {
+    navigation.goBack();
+    runOperation(
+      context => deleteEntry(context, entryId),
+      t('entry.deletedMessage'),
+    );
   }
 
   const castAgainAction: SheetAction = {
