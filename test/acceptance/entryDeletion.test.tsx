@@ -1,11 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
 import { countRows, failStatements } from '../support/journal';
 import {
+  advanceClock,
   chooseEntryAction,
   pressButton,
   renderApp,
 } from '../support/renderApp';
-import { saveNewSpell } from './spellSteps';
+import { saveNewSpell, tapFirstNotification } from './spellSteps';
 
 let services;
 
@@ -30,4 +32,14 @@ it('reports a failed deletion', async () => {
   failStatements(services, /DELETE FROM entries/);
   await pressButton('Delete');
   expect(screen.getByText(/^That didn’t work/)).toBeOnTheScreen();
+});
+
+it('does not run an interrupted deletion on a later Cancel', async () => {
+  await advanceClock(services, millisecondsInHour);
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  await tapFirstNotification(services);
+  await pressButton('Close');
+  await chooseEntryAction('Delete entry');
+  await pressButton('Cancel');
+  expect(countRows(services, 'entries')).toBe(1);
 });

@@ -15,7 +15,9 @@ export async function actAndSettle(action = () => {}) {
   await act(async () => {
     action();
   });
-  await act(() => jest.advanceTimersByTimeAsync(SETTLE_DURATION_MS));
+  // React renders when an act ends. The second half runs the animations that those renders start.
+  await act(() => jest.advanceTimersByTimeAsync(SETTLE_DURATION_MS / 2));
+  await act(() => jest.advanceTimersByTimeAsync(SETTLE_DURATION_MS / 2));
 }
 
 export async function renderApp(services = createTestServices()) {

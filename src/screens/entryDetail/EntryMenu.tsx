@@ -3,6 +3,7 @@ import {
   ActionSheet,
   ConfirmDialog,
   IconButton,
+  useActionAfterHide,
   type SheetAction,
 } from '../../components';
 import type { EntryRecord } from '../../database/entryRecord';
@@ -21,6 +22,7 @@ export function EntryMenu({ record }: { record: EntryRecord }): ReactElement {
   const [overlay, setOverlay] = useState<'menu' | 'deleteConfirmation' | null>(
     null,
   );
+  const { closeThenRun, onHidden } = useActionAfterHide(() => setOverlay(null));
   const { id: entryId, type, archived } = record.entry;
 
   function toggleArchived(): void {
@@ -92,7 +94,8 @@ export function EntryMenu({ record }: { record: EntryRecord }): ReactElement {
         title={t('entry.deleteDialog.title')}
         message={t('entry.deleteDialog.message')}
         confirmLabel={t('common.delete')}
-        onConfirm={confirmDeletion}
+        onConfirm={() => closeThenRun(confirmDeletion)}
+        onHidden={onHidden}
         onClose={() => setOverlay(null)}
       />
     </>

@@ -1,5 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { ConfirmDialog, IconButton } from '../../components';
+import {
+  ConfirmDialog,
+  IconButton,
+  useActionAfterHide,
+} from '../../components';
 import type { Review } from '../../domain/review';
 import { useRunOperation } from '../../hooks/useRunOperation';
 import { t } from '../../i18n';
@@ -14,6 +18,9 @@ export function DeleteReviewButton({
 }): ReactElement {
   const runOperation = useRunOperation();
   const [isConfirming, setIsConfirming] = useState(false);
+  const { closeThenRun, onHidden } = useActionAfterHide(() =>
+    setIsConfirming(false),
+  );
 
   async function confirmDeletion(): Promise<void> {
     if (
@@ -38,7 +45,8 @@ export function DeleteReviewButton({
         title={t('review.deleteDialog.title')}
         message={t('review.deleteDialog.message')}
         confirmLabel={t('common.delete')}
-        onConfirm={confirmDeletion}
+        onConfirm={() => closeThenRun(confirmDeletion)}
+        onHidden={onHidden}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -3,7 +3,13 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Button, ButtonRow, Dialog, showToast } from '../../components';
+import {
+  Button,
+  ButtonRow,
+  Dialog,
+  showToast,
+  useActionAfterHide,
+} from '../../components';
 import type { DraftForm } from '../../hooks/form/useDraftForm';
 import { t } from '../../i18n';
 import { useStackNavigation } from './useStackNavigation';
@@ -25,6 +31,9 @@ export function CloseFormDialog<Values>({
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
     null,
   );
+  const { closeThenRun, onHidden } = useActionAfterHide(() =>
+    setPendingAction(null),
+  );
   const isFinished = form.status === 'saved' || form.status === 'closed';
   const hasChanges = form.hasChanges || flushInput !== undefined;
 
@@ -39,7 +48,6 @@ export function CloseFormDialog<Values>({
     if (!pendingAction) {
       return;
     }
-    setPendingAction(null);
     if (choice === 'discard') {
       await form.discardDraft();
     } else if (!(await form.keepDraft())) {
@@ -55,16 +63,17 @@ export function CloseFormDialog<Values>({
       title={t('editor.draft.closeTitle')}
       message={t('editor.draft.closeMessage')}
       onClose={() => setPendingAction(null)}
+      onHidden={onHidden}
     >
       <ButtonRow>
         <Button
           variant="danger"
           label={t('editor.draft.discard')}
-          onPress={() => closeForm('discard')}
+          onPress={() => closeThenRun(() => closeForm('discard'))}
         />
         <Button
           label={t('editor.draft.keep')}
-          onPress={() => closeForm('keep')}
+          onPress={() => closeThenRun(() => closeForm('keep'))}
         />
       </ButtonRow>
       <Button
