@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing } from '../theme';
+import { colors } from '../theme';
 import { Header, type HeaderProps } from './Header';
 import { NightSky } from './NightSky';
+import { ScreenFooter } from './ScreenFooter';
 
 export interface ScreenProps extends Partial<HeaderProps> {
   /** The primary button. It stays above the safe area and the keyboard. */
@@ -39,14 +39,7 @@ export function Screen({
       >
         {title !== undefined && <Header title={title} {...headerProps} />}
         <View style={styles.content}>{children}</View>
-        {footer ? (
-          <KeyboardStickyView
-            offset={{ opened: insets.bottom }}
-            style={styles.footer}
-          >
-            {footer}
-          </KeyboardStickyView>
-        ) : null}
+        {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
       </View>
     </View>
   );
@@ -59,9 +52,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   content: { flex: 1 },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
-  },
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { Keyboard, TextInput } from 'react-native';
 import {
   addEntry,
   countRows,
@@ -55,6 +55,14 @@ it('creates one entry for a double tap on Save', async () => {
     countRows(services, 'entries'),
     countRows(services, 'follow_ups'),
   ]).toEqual([1, 1]);
+});
+
+it('dismisses the keyboard on Save', async () => {
+  await renderApp();
+  await fillNewSpell();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await pressButton('Save spell');
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 it('links one entry for a double tap in the link picker', async () => {

@@ -1,4 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import {
   Banner,
   Button,
@@ -28,6 +30,7 @@ export function FormScreen<Values>({
   ...headerProps
 }: FormScreenProps<Values>): ReactElement {
   const navigation = useStackNavigation();
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const hasFailed = form.status === 'failed';
   const draftText =
     form.draftStatus === 'none'
@@ -42,13 +45,17 @@ export function FormScreen<Values>({
       onClose={headerProps.onBack ? undefined : navigation.goBack}
       footer={
         <>
-          {hasFailed && (
+          {/* Above the keyboard, the banner would cover the focused field. */}
+          {hasFailed && !isKeyboardVisible && (
             <Banner tone="error" message={t('editor.saveFailed')} />
           )}
           <Button
             label={hasFailed ? t('common.tryAgain') : saveLabel}
             isBusy={form.status === 'saving'}
-            onPress={form.submitForm}
+            onPress={() => {
+              Keyboard.dismiss();
+              form.submitForm();
+            }}
           />
         </>
       }
