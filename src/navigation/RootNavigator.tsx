@@ -42,6 +42,9 @@ const FADE_OPTIONS: NativeStackNavigationOptions = {
   animationDuration: durations.fast,
 };
 
+// iOS can freeze when a prevented edge swipe opens a modal. The swipe would also compete with drawing and dragging.
+const FORM_OPTIONS: NativeStackNavigationOptions = { gestureEnabled: false };
+
 export function RootNavigator(): ReactElement {
   const navigationRef = useNavigationContainerRef<StackParams>();
   const [isReady, setIsReady] = useState(false);
@@ -66,19 +69,26 @@ export function RootNavigator(): ReactElement {
           name="EntryTypePicker"
           component={EntryTypePickerScreen}
         />
-        {/* An edge swipe would compete with drawing and dragging. */}
         <Stack.Screen
           name="Editor"
           component={EditorScreen}
-          options={{ gestureEnabled: false }}
+          options={FORM_OPTIONS}
         />
         <Stack.Screen
           name="EntryDetail"
           component={EntryDetailScreen}
           options={FADE_OPTIONS}
         />
-        <Stack.Screen name="Review" component={ReviewScreen} />
-        <Stack.Screen name="VoiceRecorder" component={VoiceRecorderScreen} />
+        <Stack.Screen
+          name="Review"
+          component={ReviewScreen}
+          options={FORM_OPTIONS}
+        />
+        <Stack.Screen
+          name="VoiceRecorder"
+          component={VoiceRecorderScreen}
+          options={FORM_OPTIONS}
+        />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Premium" component={PremiumScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
