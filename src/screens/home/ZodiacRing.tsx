@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import {
   createRadialLinePath,
@@ -22,6 +22,8 @@ const INNER_RADIUS = 87;
 const MARKER_RADIUS = 78;
 const MOON_SIZE = 144;
 const GLYPH_SIZE = 16;
+// On a shorter window the ring shrinks, so that the follow-ups begin on the first screen.
+const FULL_SIZE_WINDOW_HEIGHT = 840;
 
 /** Aries starts at nine o'clock and longitude increases anticlockwise. */
 function getRingAngle(longitude: number): number {
@@ -38,18 +40,23 @@ const TICKS_PATH = Array.from({ length: 72 }, (_, index) => {
 }).join('');
 
 export function ZodiacRing({ moon }: { moon: MoonPosition }): ReactElement {
+  const scale = Math.min(
+    1,
+    useWindowDimensions().height / FULL_SIZE_WINDOW_HEIGHT,
+  );
+  const size = SIZE * scale;
   const signStart = ZODIAC_SIGNS.indexOf(moon.sign) * SIGN_DEGREES;
   const marker = getPolarPoint(
     MARKER_RADIUS,
     getRingAngle(moon.eclipticLongitude),
   );
   return (
-    <View aria-hidden style={styles.ring}>
-      <MoonDisc elongation={moon.elongation} size={MOON_SIZE} />
+    <View aria-hidden style={[styles.ring, { width: size, height: size }]}>
+      <MoonDisc elongation={moon.elongation} size={MOON_SIZE * scale} />
       <View style={StyleSheet.absoluteFill}>
         <Svg
-          width={SIZE}
-          height={SIZE}
+          width={size}
+          height={size}
           viewBox={`${-CENTER} ${-CENTER} ${SIZE} ${SIZE}`}
         >
           <Circle
@@ -84,7 +91,7 @@ export function ZodiacRing({ moon }: { moon: MoonPosition }): ReactElement {
       </View>
       {ZODIAC_SIGNS.map((sign, index) => {
         const { x, y } = getPolarPoint(
-          (INNER_RADIUS + OUTER_RADIUS) / 2,
+          ((INNER_RADIUS + OUTER_RADIUS) / 2) * scale,
           getRingAngle((index + 0.5) * SIGN_DEGREES),
         );
         return (
@@ -92,12 +99,15 @@ export function ZodiacRing({ moon }: { moon: MoonPosition }): ReactElement {
             key={sign}
             style={[
               styles.glyph,
-              { left: CENTER + x - GLYPH_SIZE, top: CENTER + y - GLYPH_SIZE },
+              {
+                left: size / 2 + x - GLYPH_SIZE,
+                top: size / 2 + y - GLYPH_SIZE,
+              },
             ]}
           >
             <Icon
               name={`zodiac-${sign}`}
-              size={GLYPH_SIZE}
+              size={Math.round(GLYPH_SIZE * scale)}
               color={sign === moon.sign ? 'onAccent' : 'accentBorder'}
             />
           </View>
@@ -108,12 +118,7 @@ export function ZodiacRing({ moon }: { moon: MoonPosition }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  ring: {
-    width: SIZE,
-    height: SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   glyph: {
     position: 'absolute',
     width: 2 * GLYPH_SIZE,
