@@ -81,7 +81,7 @@ export function DraftGate<Values>({
         query.data && (
           <ButtonRow>
             <Button
-              variant="secondary"
+              variant="danger"
               label={t('editor.draft.discard')}
               onPress={discardStoredDraft}
             />
