@@ -64,6 +64,16 @@ test('captures the follow-up loop', async ({ preview }) => {
   await preview.captureScreenshot('review-filled');
   await preview.pressButton('Save review');
   await preview.captureScreenshot('spell-detail');
+  await preview.pressButton(/Partly manifested/);
+  await preview.captureScreenshot('review-edit');
+  await preview.pressButton('Delete review');
+  await preview.captureScreenshot('review-delete');
+  await preview.pressButton('Cancel');
+  await preview.pressButton('Close');
+  await preview.pressButton('Log review');
+  await preview.scrollToHeading('Earlier observations');
+  await preview.captureScreenshot('review-earlier');
+  await preview.pressButton('Close');
   await preview.pressButton('More actions');
   await preview.captureScreenshot('spell-menu');
   await preview.pressButton('Delete entry');
@@ -92,6 +102,8 @@ test('captures editor errors and drafts', async ({ preview }) => {
   await preview.pressButton('Close');
   await preview.captureScreenshot('editor-close');
   await preview.pressButton('Keep draft');
+  await preview.scrollToHeading('Unfinished');
+  await preview.captureScreenshot('home-draft');
   await preview.openNewEditor('Spell');
   await preview.captureScreenshot('editor-resume');
   await preview.pressButton('Resume');
