@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Card, MoonDisc } from '../../components';
 import { findNextPhaseTime } from '../../domain/moon/moonEvents';
 import { getPhaseElongation } from '../../domain/moon/moonPosition';
@@ -8,9 +8,12 @@ import { useDateFormatter } from '../../i18n/dateFormatter';
 import { colors, spacing } from '../../theme';
 
 const PHASES = ['full', 'new'] as const;
+// Above this text scale a date no longer fits half of the card.
+const MAX_ROW_FONT_SCALE = 1.3;
 
 export function NextMoonsCard({ now }: { now: Date }): ReactElement {
   const { formatDate } = useDateFormatter();
+  const isRow = useWindowDimensions().fontScale <= MAX_ROW_FONT_SCALE;
   const events = useMemo(
     () =>
       PHASES.map(phase => ({
@@ -20,12 +23,16 @@ export function NextMoonsCard({ now }: { now: Date }): ReactElement {
     [now],
   );
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isRow ? styles.row : styles.column]}>
       {events.map(({ phase, time }, index) => (
         <View
           key={phase}
           accessible
-          style={[styles.event, index > 0 && styles.secondEvent]}
+          style={[
+            styles.event,
+            isRow && styles.rowEvent,
+            isRow && index > 0 && styles.secondEvent,
+          ]}
         >
           <MoonDisc elongation={getPhaseElongation(phase)} size={24} />
           <View style={styles.text}>
@@ -41,18 +48,16 @@ export function NextMoonsCard({ now }: { now: Date }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.xs,
-  },
+  card: { paddingVertical: spacing.sm, paddingHorizontal: spacing.xs },
+  row: { flexDirection: 'row' },
+  column: { gap: spacing.sm },
   event: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingLeft: spacing.md,
   },
+  rowEvent: { flex: 1 },
   secondEvent: { borderLeftWidth: 1, borderLeftColor: colors.border },
   text: { flex: 1 },
 });
