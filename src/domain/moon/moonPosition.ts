@@ -14,7 +14,7 @@ export const MOON_PHASES = [
 ] as const;
 export type MoonPhase = (typeof MOON_PHASES)[number];
 
-export const PHASE_DEGREES = 45;
+const PHASE_DEGREES = 45;
 export const SIGN_DEGREES = 30;
 
 export interface MoonPosition {
