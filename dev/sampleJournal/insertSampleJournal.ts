@@ -213,7 +213,7 @@ export async function insertSampleJournal(
           now,
         );
       }
-      await updateSearchText(transaction, entry.id);
+      await updateSearchText(transaction, [entry.id]);
     }
   });
 }

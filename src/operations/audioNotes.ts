@@ -30,7 +30,7 @@ export async function attachAudioNotes(
       for (const note of audioNotes) {
         await upsertAudioNote(transaction, { ...note, entryId, updatedAt });
       }
-      await updateSearchText(transaction, entryId);
+      await updateSearchText(transaction, [entryId]);
       return deleteDraftRow(transaction, { kind: 'voiceNote', entryId });
     },
   );
@@ -48,7 +48,7 @@ export async function updateTranscript(
   await commitJournalWrite(context, async transaction => {
     const changes = { id: note.id, transcript, updatedAt };
     if (await updateTranscriptRow(transaction, changes)) {
-      await updateSearchText(transaction, note.entryId);
+      await updateSearchText(transaction, [note.entryId]);
     }
   });
 }
@@ -59,7 +59,7 @@ export async function deleteAudioNote(
 ): Promise<void> {
   await commitJournalWrite(context, async transaction => {
     await deleteAudioNoteRow(transaction, note.id);
-    await updateSearchText(transaction, note.entryId);
+    await updateSearchText(transaction, [note.entryId]);
   });
   await deleteAudioFiles(context, listAudioFileNames([note]));
 }

@@ -10,6 +10,6 @@ export function deleteReview(
 ): Promise<void> {
   return commitJournalWrite(context, async transaction => {
     await deleteReviewRow(transaction, id);
-    await updateSearchText(transaction, entryId);
+    await updateSearchText(transaction, [entryId]);
   });
 }

@@ -126,7 +126,7 @@ export async function saveEntry(
       await writeLinks(transaction, input);
       await writeAudioNotes(transaction, input, now);
       await writeFollowUps(transaction, input, entry.archived, now);
-      await updateSearchText(transaction, entry.id);
+      await updateSearchText(transaction, [entry.id]);
       return {
         isNewEntry: storedEntry === null,
         draftFileNames: draftTarget

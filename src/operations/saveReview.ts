@@ -90,7 +90,7 @@ export async function saveReview(
         ),
       );
     }
-    await updateSearchText(transaction, entryId);
+    await updateSearchText(transaction, [entryId]);
     await deleteDraftRow(transaction, {
       kind: 'review',
       entryId,

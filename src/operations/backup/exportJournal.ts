@@ -1,9 +1,9 @@
 import {
   countJournalRows,
-  listEntryRecordPage,
   type JournalCounts,
 } from '../../database/backupRepository';
 import type { SqlExecutor } from '../../database/Database';
+import { listEntryRecordPage } from '../../database/entryRecord';
 import { listAudioFileNames } from '../../domain/audioNote';
 import type { FileStore } from '../../services/FileStore';
 import { reportProgress, type TaskOptions } from './backupTask';

@@ -1,15 +1,15 @@
 import { upsertAudioNote } from '../../database/audioNoteRepository';
-import {
-  findRelationOwners,
-  indexEntries,
-  listEntryRecordsByIds,
-} from '../../database/backupRepository';
+import { findRelationOwners } from '../../database/backupRepository';
 import type { SqlExecutor } from '../../database/Database';
-import type { EntryRecord } from '../../database/entryRecord';
+import {
+  listEntryRecordsByIds,
+  type EntryRecord,
+} from '../../database/entryRecord';
 import { upsertEntry } from '../../database/entryRepository';
 import { upsertFollowUps } from '../../database/followUpRepository';
 import { addLinks } from '../../database/linkRepository';
 import { upsertReview } from '../../database/reviewRepository';
+import { updateSearchText } from '../../database/searchIndex';
 import { BackupError } from './BackupError';
 import { listRelations } from './format/chunk';
 import { mergeRecords } from './mergeRecords';
@@ -99,7 +99,7 @@ export async function importRecords(
     );
     outcomes.push(await importRecord(transaction, stored, incoming, now));
   }
-  await indexEntries(
+  await updateSearchText(
     transaction,
     entryIds.filter((_id, index) => outcomes[index] !== 'unchanged'),
   );

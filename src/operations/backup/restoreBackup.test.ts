@@ -16,7 +16,7 @@ import {
   countRows,
   openTestJournal,
 } from '../../../test/support/journal';
-import { listEntryRecordPage } from '../../database/backupRepository';
+import { listEntryRecordPage } from '../../database/entryRecord';
 import { readSettings } from '../../database/settingsRepository';
 import { LIMITS } from '../../domain/validation';
 import { updateSettings } from '../updateSettings';
