@@ -11,6 +11,7 @@ import { useIsLocked } from '../hooks/useIsLocked';
 import { useRunOperation } from '../hooks/useRunOperation';
 import { t } from '../i18n';
 import { reconcileFollowUps } from '../operations/reconcileFollowUps';
+import { openForm } from '../screens/shared/openForm';
 import type { StackParams } from './routes';
 
 type Navigator = NavigationContainerRef<StackParams>;
@@ -22,31 +23,23 @@ const ROUTES_WITH_UNSAVED_WORK: string[] = [
   'Backup',
 ] satisfies (keyof StackParams)[];
 
-/** Pushes, so that an open editor survives. One tap can be reported twice, so the current screen is not pushed again. */
-function pushUnlessCurrent(
-  navigator: Navigator,
-  name: 'Review' | 'EntryDetail',
-  params: StackParams['Review'],
-): void {
+/** Pushes, so that an open editor survives. One tap can be reported twice, so the current page is not pushed again. */
+function openSpell(navigator: Navigator, entryId: string): void {
   const route = navigator.getCurrentRoute();
-  const currentParams = route?.params as StackParams['Review'] | undefined;
-  const isCurrent =
-    route?.name === name &&
-    currentParams?.entryId === params.entryId &&
-    !currentParams.reviewId;
-  if (!isCurrent) {
-    navigator.dispatch(StackActions.push(name, params));
+  const params = route?.params as StackParams['EntryDetail'] | undefined;
+  if (route?.name !== 'EntryDetail' || params?.entryId !== entryId) {
+    navigator.dispatch(StackActions.push('EntryDetail', { entryId }));
   }
 }
 
 function openFollowUp(navigator: Navigator, followUp: FollowUp | null): void {
   if (followUp?.state === 'due') {
-    pushUnlessCurrent(navigator, 'Review', {
+    openForm(navigator, 'Review', {
       entryId: followUp.entryId,
       followUpId: followUp.id,
     });
   } else if (followUp) {
-    pushUnlessCurrent(navigator, 'EntryDetail', { entryId: followUp.entryId });
+    openSpell(navigator, followUp.entryId);
   } else {
     if (
       !navigator

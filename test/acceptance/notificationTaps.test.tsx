@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInHour } from 'date-fns/constants';
-import { countRows } from '../support/journal';
+import { addEntry, countRows, openTestJournal } from '../support/journal';
 import {
   actAndSettle,
   advanceClock,
@@ -48,6 +48,25 @@ it('opens one form when a tap is reported twice', async () => {
   expect(
     screen.getAllByText('Save review', { includeHiddenElements: true }),
   ).toHaveLength(1);
+});
+
+it('returns to the covered review form of the tapped spell', async () => {
+  const context = await openTestJournal();
+  const first = await addEntry(context, 'spell', { followUpMinutes: [10, 30] });
+  const second = await addEntry(context, 'spell', { followUpMinutes: [20] });
+  const services = await renderApp(context.services);
+  await advanceClock(services, millisecondsInHour);
+  await actAndSettle(() =>
+    services.scheduler.tapNotification(first.followUps[0].id),
+  );
+  await typeText('Observations', 'A letter came.');
+  await actAndSettle(() =>
+    services.scheduler.tapNotification(second.followUps[0].id),
+  );
+  await actAndSettle(() =>
+    services.scheduler.tapNotification(first.followUps[1].id),
+  );
+  expect(screen.getByDisplayValue('A letter came.')).toBeOnTheScreen();
 });
 
 it('opens the spell when a reviewed tap is replayed at the next launch', async () => {

@@ -16,7 +16,8 @@ import { useJournalQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
 import type { StackScreenProps } from '../../navigation/routes';
 import { MissingEntry } from '../shared/EntryRecordGate';
-import { openEditor, useStackNavigation } from '../shared/useStackNavigation';
+import { openForm } from '../shared/openForm';
+import { useStackNavigation } from '../shared/useStackNavigation';
 import { TarotDetail } from '../tarot/TarotDetail';
 import { VoiceDetail } from '../voice/VoiceDetail';
 import { VoiceNotesSection } from '../voice/VoiceNotesSection';
@@ -72,14 +73,14 @@ function PrimaryAction({ entry }: { entry: Entry }): ReactElement {
   return entry.type === 'spell' ? (
     <Button
       label={t('review.log')}
-      onPress={() => navigation.navigate('Review', { entryId: entry.id })}
+      onPress={() => openForm(navigation, 'Review', { entryId: entry.id })}
     />
   ) : (
     <Button
       variant="secondary"
       label={t('entry.editEntry')}
       onPress={() =>
-        openEditor(navigation, { type: entry.type, entryId: entry.id })
+        openForm(navigation, 'Editor', { type: entry.type, entryId: entry.id })
       }
     />
   );

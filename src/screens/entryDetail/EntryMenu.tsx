@@ -12,7 +12,8 @@ import { useRunOperation } from '../../hooks/useRunOperation';
 import { t } from '../../i18n';
 import { deleteEntry } from '../../operations/deleteEntry';
 import { setEntryArchived } from '../../operations/setEntryArchived';
-import { openEditor, useStackNavigation } from '../shared/useStackNavigation';
+import { openForm } from '../shared/openForm';
+import { useStackNavigation } from '../shared/useStackNavigation';
 import { useShareEntry } from './share/useShareEntry';
 
 export function EntryMenu({ record }: { record: EntryRecord }): ReactElement {
@@ -49,13 +50,14 @@ export function EntryMenu({ record }: { record: EntryRecord }): ReactElement {
   const castAgainAction: SheetAction = {
     label: t('entry.actions.castAgain'),
     icon: 'candle',
-    onPress: () => openEditor(navigation, { type, sourceEntryId: entryId }),
+    onPress: () =>
+      openForm(navigation, 'Editor', { type, sourceEntryId: entryId }),
   };
   const actions: SheetAction[] = [
     {
       label: t('entry.actions.edit'),
       icon: 'pencil-outline',
-      onPress: () => openEditor(navigation, { type, entryId }),
+      onPress: () => openForm(navigation, 'Editor', { type, entryId }),
     },
     ...(type === 'spell' ? [castAgainAction] : []),
     {

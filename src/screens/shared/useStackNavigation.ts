@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { StackNavigation, StackParams } from '../../navigation/routes';
+import type { StackNavigation } from '../../navigation/routes';
 
 export function useStackNavigation(): StackNavigation {
   return useNavigation<StackNavigation>();
@@ -20,26 +20,5 @@ export function showSavedEntry(
     navigation.goBack();
   } else {
     navigation.replace('EntryDetail', { entryId });
-  }
-}
-
-/** Opens an editor, or returns to the covered one that has the same draft: two copies would overwrite each other. */
-export function openEditor(
-  navigation: StackNavigation,
-  params: StackParams['Editor'],
-): void {
-  const { routes, index } = navigation.getState();
-  const editorIndex = routes.findIndex(route => {
-    const routeParams = route.params as StackParams['Editor'];
-    return (
-      route.name === 'Editor' &&
-      routeParams.type === params.type &&
-      routeParams.entryId === params.entryId
-    );
-  });
-  if (editorIndex === -1) {
-    navigation.navigate('Editor', params);
-  } else if (editorIndex < index) {
-    navigation.pop(index - editorIndex);
   }
 }

@@ -3,6 +3,7 @@ import { Section } from '../../components';
 import type { AudioNote } from '../../domain/audioNote';
 import type { EntryType } from '../../domain/entry/entry';
 import { t } from '../../i18n';
+import { openForm } from '../shared/openForm';
 import { useStackNavigation } from '../shared/useStackNavigation';
 import { SavedVoiceNote } from './SavedVoiceNote';
 import { AddVoiceNoteRow } from './VoiceNoteCard';
@@ -32,7 +33,7 @@ export function VoiceNotesSection({
         />
       ))}
       <AddVoiceNoteRow
-        onPress={() => navigation.navigate('VoiceRecorder', { entryId })}
+        onPress={() => openForm(navigation, 'VoiceRecorder', { entryId })}
       />
     </Section>
   );

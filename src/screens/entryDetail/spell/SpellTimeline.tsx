@@ -21,6 +21,7 @@ import {
 } from '../../../i18n/formatText';
 import { spacing } from '../../../theme';
 import { DeferFollowUpButton } from '../../followUp/DeferFollowUpButton';
+import { openForm } from '../../shared/openForm';
 import { useStackNavigation } from '../../shared/useStackNavigation';
 import type { DetailProps } from '../DetailProps';
 import { TimelineRow } from './TimelineRow';
@@ -41,7 +42,7 @@ function ReviewRow({
     <PressTarget
       accessibilityHint={t('review.edit')}
       onPress={() =>
-        navigation.navigate('Review', {
+        openForm(navigation, 'Review', {
           entryId: review.entryId,
           reviewId: review.id,
         })
