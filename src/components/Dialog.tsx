@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { Button, ButtonRow } from './Button';
 import { Card } from './Card';
 import { Overlay, type OverlayProps } from './Overlay';
+import { useActionAfterHide } from './useActionAfterHide';
 
 interface DialogProps extends OverlayProps {
   title: string;
@@ -38,19 +39,23 @@ export function Dialog({
   );
 }
 
-interface ConfirmDialogProps extends Omit<DialogProps, 'children'> {
+interface ConfirmDialogProps extends Omit<
+  DialogProps,
+  'children' | 'onHidden'
+> {
   confirmLabel: string;
   onConfirm(): void;
 }
 
-/** Confirms a destructive action, and closes on either choice. */
+/** Confirms a destructive action. `onConfirm` runs after the dialog has closed, so it may navigate. */
 export function ConfirmDialog({
   confirmLabel,
   onConfirm,
   ...dialogProps
 }: ConfirmDialogProps): ReactElement {
+  const { closeThenRun, onHidden } = useActionAfterHide(dialogProps.onClose);
   return (
-    <Dialog {...dialogProps}>
+    <Dialog {...dialogProps} onHidden={onHidden}>
       <ButtonRow>
         <Button
           variant="secondary"
@@ -60,11 +65,7 @@ export function ConfirmDialog({
         <Button
           variant="danger"
           label={confirmLabel}
-          disabled={!dialogProps.isVisible}
-          onPress={() => {
-            dialogProps.onClose();
-            onConfirm();
-          }}
+          onPress={() => closeThenRun(onConfirm)}
         />
       </ButtonRow>
     </Dialog>

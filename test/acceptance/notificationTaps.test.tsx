@@ -69,6 +69,14 @@ it('returns to the covered review form of the tapped spell', async () => {
   expect(screen.getByDisplayValue('A letter came.')).toBeOnTheScreen();
 });
 
+it('closes a delete confirmation that a tap interrupted', async () => {
+  const services = await renderAppWithDueSpell();
+  await chooseEntryAction('Delete entry');
+  await tapFirstNotification(services);
+  await submitReview();
+  expect(screen.queryByText('Delete this entry?')).toBeNull();
+});
+
 it('opens the spell when a reviewed tap is replayed at the next launch', async () => {
   const services = await renderAppWithDueSpell();
   const followUpId = await tapFirstNotification(services);

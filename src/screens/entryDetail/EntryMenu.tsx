@@ -1,9 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import {
   ActionSheet,
   ConfirmDialog,
   IconButton,
-  useActionAfterHide,
   type SheetAction,
 } from '../../components';
 import type { EntryRecord } from '../../database/entryRecord';
@@ -23,8 +22,13 @@ export function EntryMenu({ record }: { record: EntryRecord }): ReactElement {
   const [overlay, setOverlay] = useState<'menu' | 'deleteConfirmation' | null>(
     null,
   );
-  const { closeThenRun, onHidden } = useActionAfterHide(() => setOverlay(null));
   const { id: entryId, type, archived } = record.entry;
+
+  // A confirmation that a reminder interrupted must not return after the review.
+  useEffect(
+    () => navigation.addListener('blur', () => setOverlay(null)),
+    [navigation],
+  );
 
   function toggleArchived(): void {
     const archivedMessage = t(
@@ -96,8 +100,7 @@ export function EntryMenu({ record }: { record: EntryRecord }): ReactElement {
         title={t('entry.deleteDialog.title')}
         message={t('entry.deleteDialog.message')}
         confirmLabel={t('common.delete')}
-        onConfirm={() => closeThenRun(confirmDeletion)}
-        onHidden={onHidden}
+        onConfirm={confirmDeletion}
         onClose={() => setOverlay(null)}
       />
     </>

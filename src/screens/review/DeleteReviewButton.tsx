@@ -1,9 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import {
-  ConfirmDialog,
-  IconButton,
-  useActionAfterHide,
-} from '../../components';
+import { ConfirmDialog, IconButton } from '../../components';
 import type { Review } from '../../domain/review';
 import { useRunOperation } from '../../hooks/useRunOperation';
 import { t } from '../../i18n';
@@ -18,9 +14,6 @@ export function DeleteReviewButton({
 }): ReactElement {
   const runOperation = useRunOperation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { closeThenRun, onHidden } = useActionAfterHide(() =>
-    setIsConfirming(false),
-  );
 
   async function confirmDeletion(): Promise<void> {
     if (
@@ -45,8 +38,7 @@ export function DeleteReviewButton({
         title={t('review.deleteDialog.title')}
         message={t('review.deleteDialog.message')}
         confirmLabel={t('common.delete')}
-        onConfirm={() => closeThenRun(confirmDeletion)}
-        onHidden={onHidden}
+        onConfirm={confirmDeletion}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -1,17 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { Button, ConfirmDialog } from '../../components';
-import { useActionAfterHide } from '../../components/useActionAfterHide';
 import { t } from '../../i18n';
 
-/** Asks before clearing the cards. `onRestart` unmounts the dialog, so it runs after the closing animation. */
+/** Asks before clearing the cards. */
 export function RestartButton({
   onRestart,
 }: {
   onRestart(): void;
 }): ReactElement {
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const closeDialog = (): void => setIsDialogVisible(false);
-  const { closeThenRun, onHidden } = useActionAfterHide(closeDialog);
   return (
     <>
       <Button
@@ -24,9 +21,8 @@ export function RestartButton({
         title={t('tarot.restart.title')}
         message={t('tarot.restart.message')}
         confirmLabel={t('tarot.restart.confirm')}
-        onClose={closeDialog}
-        onConfirm={() => closeThenRun(onRestart)}
-        onHidden={onHidden}
+        onClose={() => setIsDialogVisible(false)}
+        onConfirm={onRestart}
       />
     </>
   );
