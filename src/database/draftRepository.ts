@@ -8,14 +8,18 @@ export interface DraftSummary {
   title: string;
 }
 
+const TITLE_COLUMN =
+  "coalesce(nullif(trim(form_values ->> 'title'), ''), (SELECT title FROM entries WHERE id = entry_id), '') AS title";
+
 export async function findDraft<Values>(
   executor: SqlExecutor,
   target: DraftTarget,
-): Promise<Draft<Values> | null> {
+): Promise<(Draft<Values> & DraftSummary) | null> {
   const [row] = await executor.execute<
-    Record<'formValues' | 'audioFileNames' | 'updatedAt', string>
+    Record<'formValues' | 'audioFileNames' | 'updatedAt' | 'title', string>
   >(
-    `SELECT form_values AS formValues, audio_file_names AS audioFileNames, updated_at AS updatedAt
+    `SELECT form_values AS formValues, audio_file_names AS audioFileNames, updated_at AS updatedAt,
+       ${TITLE_COLUMN}
      FROM drafts WHERE key = ?`,
     [getDraftKey(target)],
   );
@@ -27,6 +31,7 @@ export async function findDraft<Values>(
     values: JSON.parse(row.formValues),
     audioFileNames: JSON.parse(row.audioFileNames),
     updatedAt: row.updatedAt,
+    title: row.title,
   };
 }
 
@@ -35,9 +40,7 @@ export async function listDraftSummaries(
   executor: SqlExecutor,
 ): Promise<DraftSummary[]> {
   const rows = await executor.execute<Record<keyof DraftSummary, string>>(
-    `SELECT target, coalesce(nullif(trim(form_values ->> 'title'), ''), entries.title, '') AS title
-     FROM drafts LEFT JOIN entries ON entries.id = drafts.entry_id
-     ORDER BY drafts.updated_at DESC`,
+    `SELECT target, ${TITLE_COLUMN} FROM drafts ORDER BY updated_at DESC`,
   );
   return rows.map(row => ({ ...row, target: JSON.parse(row.target) }));
 }

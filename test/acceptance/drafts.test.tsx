@@ -24,6 +24,14 @@ it('closes an unchanged editor without asking', async () => {
   expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });
 
+it('names the draft that it offers to resume', async () => {
+  await closeFilledEditor('Keep draft');
+  await openNewEditor('Spell');
+  expect(
+    screen.getByText(new RegExp(`^“${SPELL_TITLE}”, last changed`)),
+  ).toBeOnTheScreen();
+});
+
 it('resumes a kept draft', async () => {
   await closeFilledEditor('Keep draft');
   await openNewEditor('Spell');

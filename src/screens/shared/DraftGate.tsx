@@ -99,12 +99,18 @@ export function DraftGate<Values>({
             <ScrollBody>
               <EmptyState
                 title={t('editor.draft.resumeTitle')}
-                message={t('editor.draft.resumeMessage', {
-                  when: formatRelativeDateTime(
-                    new Date(draft.updatedAt),
-                    clock.getNow(),
-                  ),
-                })}
+                message={t(
+                  draft.title === ''
+                    ? 'editor.draft.resumeMessage'
+                    : 'editor.draft.resumeTitledMessage',
+                  {
+                    title: draft.title,
+                    when: formatRelativeDateTime(
+                      new Date(draft.updatedAt),
+                      clock.getNow(),
+                    ),
+                  },
+                )}
               />
             </ScrollBody>
           )
