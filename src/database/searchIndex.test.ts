@@ -224,6 +224,11 @@ describe('fields', () => {
     expect(await hasMatch('move')).toBe(true);
   });
 
+  it('covers the categories of a spell', async () => {
+    await addEntry(context, 'spell', { details: { categories: ['love'] } });
+    expect(await hasMatch('love')).toBe(true);
+  });
+
   it('covers transcripts', async () => {
     const { random, clock } = context.services;
     const audioNote = {

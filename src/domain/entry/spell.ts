@@ -72,6 +72,7 @@ export const spellDefinition: DetailsDefinition<SpellDetails> = {
     ...details.steps,
     details.moodWord,
     details.weather,
+    ...details.categories.filter(category => category !== 'other'),
   ],
   listTerms: details =>
     createTerms(
