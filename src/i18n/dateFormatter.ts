@@ -43,6 +43,8 @@ const RELATIVE_DAY_KEYS = [
   'common.tomorrow',
 ] as const;
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function convertToOccurrence(value: DateValue): Occurrence {
   return 'occurredAt' in value ? value : createOccurrence(value);
 }
@@ -66,7 +68,9 @@ export function createDateFormatter(
       getWallClockTime(convertToOccurrence(value)),
     );
     // Hermes on Android formats h23 as h24, which prints 00:30 as 24:30.
-    return style === 'time' ? text.replace(/^24/, '00') : text;
+    return style === 'time'
+      ? text.replace(/^24/, '00').replace(/\s/, NO_BREAK_SPACE)
+      : text;
   }
 
   function formatRecentDate(

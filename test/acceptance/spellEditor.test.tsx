@@ -35,6 +35,16 @@ it('shows the moon of the chosen cast time', async () => {
   ).toBeOnTheScreen();
 });
 
+it('offers no review for a spell that is dated in the future', async () => {
+  const services = await renderApp();
+  await fillNewSpell();
+  await setCastTime(services, '2027-03-22T21:00:00Z');
+  await pressButton('Save spell');
+  expect(
+    screen.getByRole('button', { name: /Edit entry|Log review/ }),
+  ).toHaveAccessibleName('Edit entry');
+});
+
 it('saves a tag that was typed but not confirmed', async () => {
   await renderApp();
   await fillNewSpell();

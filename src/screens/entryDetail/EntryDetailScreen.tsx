@@ -12,6 +12,7 @@ import {
 import type { Database } from '../../database/Database';
 import { findEntryRecord } from '../../database/entryRecord';
 import type { Entry, EntryType } from '../../domain/entry/entry';
+import { useNow } from '../../hooks/useNow';
 import { useJournalQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -70,7 +71,8 @@ function EntryPage<Type extends EntryType>({
 
 function PrimaryAction({ entry }: { entry: Entry }): ReactElement {
   const navigation = useStackNavigation();
-  return entry.type === 'spell' ? (
+  const hasOccurred = new Date(entry.occurredAt) <= useNow();
+  return entry.type === 'spell' && hasOccurred ? (
     <Button
       label={t('review.log')}
       onPress={() => openForm(navigation, 'Review', { entryId: entry.id })}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ChoiceChips, RatingInput, Section, TextField } from '../../components';
 import type { EntryRecord } from '../../database/entryRecord';
 import { selectDueFollowUp } from '../../domain/followUp/followUp';
@@ -43,6 +43,8 @@ export function ReviewForm({
 }: ReviewFormProps): ReactElement {
   const context = useOperationContext();
   const navigation = useStackNavigation();
+  // The form stays open after deferring when the user chooses to continue writing.
+  const [isDeferred, setIsDeferred] = useState(false);
   const { entry: spell } = record;
   const dueFollowUp = storedReview
     ? undefined
@@ -125,12 +127,15 @@ export function ReviewForm({
         minLineCount={3}
         {...form.bindField('observations')}
       />
-      {dueFollowUp && (
+      {dueFollowUp && !isDeferred && (
         <DeferFollowUpButton
           variant="text"
           followUpId={dueFollowUp.id}
           castAt={spell.occurredAt}
-          onDeferred={navigation.goBack}
+          onDeferred={() => {
+            setIsDeferred(true);
+            navigation.goBack();
+          }}
         />
       )}
       {earlierReviews.length > 0 && <EarlierReviews reviews={earlierReviews} />}
