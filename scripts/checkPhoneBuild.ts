@@ -14,8 +14,10 @@ for (const platform of PLATFORMS) {
 
   const { modulePaths, bytecodeSizeBytes } = buildReleaseBundle(platform);
   assertNoDevelopmentModules(modulePaths);
-  const megabytes = (bytecodeSizeBytes / 1e6).toFixed(2);
+  console.log(`${platform}: bundled ${modulePaths.length} modules`);
   console.log(
-    `${platform}: compiled ${modulePaths.length} modules to ${megabytes} MB of Hermes bytecode`,
+    bytecodeSizeBytes === null
+      ? `${platform}: NOT compiled, because hermesc has no linux-${process.arch} build`
+      : `${platform}: compiled to ${(bytecodeSizeBytes / 1e6).toFixed(2)} MB of Hermes bytecode`,
   );
 }

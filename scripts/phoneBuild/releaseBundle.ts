@@ -10,7 +10,8 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
 };
 
 export interface ReleaseBundle {
-  bytecodeSizeBytes: number;
+  /** Null on Arm Linux, for which hermesc is not published. */
+  bytecodeSizeBytes: number | null;
   /** Paths from the project root with a leading slash, such as `/src/theme/colors.ts`. */
   modulePaths: string[];
 }
@@ -31,6 +32,11 @@ export function buildReleaseBundle(platform: Platform): ReleaseBundle {
     ...['--bundle-output', bundlePath],
     ...['--sourcemap-output', sourceMapPath],
   ]);
+  const modulePaths = JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources;
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    return { bytecodeSizeBytes: null, modulePaths };
+  }
+
   runCommand(
     resolveProjectPath(
       `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`,
@@ -38,8 +44,5 @@ export function buildReleaseBundle(platform: Platform): ReleaseBundle {
     ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
   );
 
-  return {
-    bytecodeSizeBytes: statSync(bytecodePath).size,
-    modulePaths: JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources,
-  };
+  return { bytecodeSizeBytes: statSync(bytecodePath).size, modulePaths };
 }
